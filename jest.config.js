@@ -1,0 +1,25 @@
+const moduleNameMapper = {
+  '\\.css$': '<rootDir>/tests/support/empty.js',
+  '^@/(.*)$': '<rootDir>/$1',
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/core/**/*.test.ts'],
+      moduleNameMapper,
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
+      moduleNameMapper,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/tests/support/nativeSetup.js'],
+      transform: { '\\.(txt|mp3|wav)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    },
+  ],
+};

@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// Large data ships as `.txt` asset files, which stay out of the JavaScript bundle.
+config.resolver.assetExts.push('txt');
+
+// A module runs when first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
