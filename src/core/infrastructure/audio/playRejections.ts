@@ -1,0 +1,2 @@
+/** On phones `play()` has no promise to reject. */
+export function handlePlayRejections() {}
