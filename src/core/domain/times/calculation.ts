@@ -1,0 +1,68 @@
+import * as z from 'zod/mini';
+import { ASR_CONVENTIONS, type Method, METHOD_IDS, METHODS } from './methods';
+import { perTime } from './names';
+
+export const HIGH_LAT_RULES = ['middleOfNight', 'seventhOfNight', 'angleBased'] as const;
+export type HighLatRule = (typeof HIGH_LAT_RULES)[number];
+
+export const POLAR_RULES = ['nearestLatitude', 'nearestDay'] as const;
+export type PolarRule = (typeof POLAR_RULES)[number];
+
+/** The range of each number that the user can set. */
+export const RANGES = {
+  adjustment: { min: -30, max: 30 },
+  hijriOffset: { min: -2, max: 2 },
+  fajrAngle: { min: 9, max: 22 },
+  ishaAngle: { min: 9, max: 22 },
+  ishaMinutes: { min: 30, max: 180 },
+  maghribAngle: { min: 1, max: 6 },
+};
+
+type Range = (typeof RANGES)['adjustment'];
+const numberIn = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
+const integerIn = ({ min, max }: Range) => z.int().check(z.gte(min), z.lte(max));
+
+export const calculationSchema = z.object({
+  method: z.enum(METHOD_IDS),
+  asr: z.enum(ASR_CONVENTIONS),
+  highLatRule: z.enum(HIGH_LAT_RULES),
+  polarRule: z.enum(POLAR_RULES),
+  /** Makes the high-latitude rule a limit on every short night, even where a true time exists. */
+  limitShortNights: z.boolean(),
+  adjustments: z.object(perTime(() => integerIn(RANGES.adjustment))),
+  /** Used when the method is Custom. */
+  custom: z
+    .object({
+      fajrAngle: numberIn(RANGES.fajrAngle),
+      ishaAngle: z.optional(numberIn(RANGES.ishaAngle)),
+      ishaMinutes: z.optional(integerIn(RANGES.ishaMinutes)),
+      maghribAngle: z.optional(numberIn(RANGES.maghribAngle)),
+    })
+    .check(
+      z.refine(
+        (custom) => (custom.ishaAngle === undefined) !== (custom.ishaMinutes === undefined),
+        'give either ishaAngle or ishaMinutes',
+      ),
+    ),
+  hijriOffset: integerIn(RANGES.hijriOffset),
+});
+
+export type Calculation = z.infer<typeof calculationSchema>;
+
+export const DEFAULT_CALCULATION: Calculation = {
+  method: 'MWL',
+  asr: 'standard',
+  highLatRule: 'angleBased',
+  polarRule: 'nearestLatitude',
+  limitShortNights: false,
+  adjustments: perTime(() => 0),
+  custom: { fajrAngle: 18, ishaAngle: 17 },
+  hijriOffset: 0,
+};
+
+/** The figures in force: the method's row, or the user's own for Custom. */
+export function methodOf({ method, custom }: Pick<Calculation, 'method' | 'custom'>): Method {
+  return method === 'Custom'
+    ? { ...METHODS.Custom, ishaAngle: undefined, ...custom }
+    : METHODS[method];
+}
