@@ -3,9 +3,9 @@ import { isRamadan } from '../calendar/hijri';
 import { type Calculation, methodOf } from './calculation';
 import { afterMaghrib, afternoon, type Daylight, dusk, twilight } from './events';
 import type { Method } from './methods';
-import { applyAdjustments, holdInOrder } from './order';
+import { applyAdjustments, holdInOrder, inSequence } from './order';
 import { POLAR_FROM, standInFor } from './polar';
-import type { Basis, PrayerDay, PrayerTime, Site } from './prayerDay';
+import { type Basis, isEstimate, type PrayerDay, type PrayerTime, type Site } from './prayerDay';
 import { crossing, EVENING, instantOf, meanNoonOf, MORNING, sinBelow, skyAt } from './sky';
 import { sunAround } from './sun';
 
@@ -19,19 +19,6 @@ const DEEP_IN_NIGHT = 10.5 * HOUR;
 const LOPSIDED_FROM = 85;
 
 const ROUND = { up: Math.ceil, down: Math.floor, nearest: Math.round };
-const IS_ESTIMATE: Record<Basis['kind'], boolean> = {
-  angle: false,
-  horizon: false,
-  noon: false,
-  shadow: false,
-  interval: false,
-  seasonal: false,
-  seasonalSeventh: true,
-  nightShare: true,
-  lowSun: true,
-  beforeIsha: true,
-  halfNight: true,
-};
 
 /** Adds the margin and rounds. The adjustment is only noted: it depends on the other times. */
 function timeFrom(
@@ -47,7 +34,7 @@ function timeFrom(
   return {
     at,
     exact,
-    estimated: polar || IS_ESTIMATE[basis.kind],
+    estimated: polar || isEstimate(basis),
     basis,
     marginSeconds,
     rounding,
@@ -106,6 +93,8 @@ function unadjustedDay(
     isha = afterMaghrib(day, maghrib.exact, minutes!, ramadan);
   }
   const fajr = twilight(day, MORNING, method.fajrAngle, method, calculation);
+  const { standard, hanafi } = afternoon(day);
+  const isHanafi = calculation.asr === 'hanafi';
 
   return {
     date,
@@ -126,20 +115,12 @@ function unadjustedDay(
       adjustments.dhuhr,
       false,
     ),
-    asr: timeFrom(afternoon(day, calculation.asr), margins.asr, rounding, adjustments.asr, polar),
+    asr: timeFrom(isHanafi ? hanafi : standard, margins.asr, rounding, adjustments.asr, polar),
+    otherAsr: timeFrom(isHanafi ? standard : hanafi, margins.asr, rounding, adjustments.asr, polar),
     maghrib,
     isha: timeFrom(isha, margins.isha, rounding, adjustments.isha, ishaInherits),
   };
 }
-
-const timesOf = (day: PrayerDay) => [
-  day.fajr,
-  day.sunrise,
-  day.dhuhr,
-  day.asr,
-  day.maghrib,
-  day.isha,
-];
 
 /** The six times of a place's civil date, always in order, with how each was reached. */
 export function computeDay(date: CivilDate, site: Site, calculation: Calculation): PrayerDay {
@@ -147,7 +128,7 @@ export function computeDay(date: CivilDate, site: Site, calculation: Calculation
   const meanNoon = meanNoonOf(date, site);
   const day = unadjustedDay(date, meanNoon, site, method, calculation);
 
-  let times = timesOf(day);
+  let times = inSequence(day, calculation.asr);
   const noon = day.dhuhr.basis.instant;
   if (
     day.isha.at - noon > DEEP_IN_NIGHT ||
@@ -155,7 +136,10 @@ export function computeDay(date: CivilDate, site: Site, calculation: Calculation
     Math.abs(site.lat) > LOPSIDED_FROM
   ) {
     const beside = (days: number) =>
-      timesOf(unadjustedDay(addDays(date, days), meanNoon + days * DAY, site, method, calculation));
+      inSequence(
+        unadjustedDay(addDays(date, days), meanNoon + days * DAY, site, method, calculation),
+        calculation.asr,
+      );
     times = beside(-1).concat(times, beside(1));
   }
   holdInOrder(times);

@@ -30,8 +30,6 @@ export interface Daylight {
 const ASR_CLEARANCE = 10 * MINUTE;
 /** Enough for Maghrib to stay before Isha once both are rounded. */
 const MAGHRIB_CLEARANCE = 2 * MINUTE;
-/** The sine of a noon altitude above which no Asr comes within ten minutes of noon. */
-const LOW_SUN = 0.1;
 
 const NIGHT_SHARES: Record<HighLatRule, (angle: number) => number> = {
   middleOfNight: () => 1 / 2,
@@ -93,24 +91,28 @@ export function twilight(
   return { kind: 'nightShare', rule, angle, trueInstant: instant, ...limit };
 }
 
-function shadowInstant({ sky, noon, sunset }: Daylight, length: number): number | null {
-  const instant = crossing(sky, 1 / Math.sqrt(1 + length * length), EVENING);
-  const clear =
-    instant !== null && instant >= noon + ASR_CLEARANCE && instant <= sunset - ASR_CLEARANCE;
-  return clear ? instant : null;
+function shadow(day: Daylight, heights: 1 | 2, noonShadow: number): Basis | null {
+  const length = heights + noonShadow;
+  const instant = crossing(day.sky, 1 / Math.sqrt(1 + length * length), EVENING);
+  if (instant === null) return null;
+  const clear = instant >= day.noon + ASR_CLEARANCE && instant <= day.sunset - ASR_CLEARANCE;
+  return clear ? { kind: 'shadow', instant, heights, noonShadow } : null;
 }
 
-export function afternoon(day: Daylight, convention: AsrConvention): Basis {
-  const heights = convention === 'hanafi' ? 2 : 1;
+const lowSun = ({ noon, sunset }: Daylight, share: number): Basis => ({
+  kind: 'lowSun',
+  ...shared(noon, EVENING, sunset - noon, share),
+});
+
+/** Asr by both conventions. They are estimated together, or the Hanafi one could come first. */
+export function afternoon(day: Daylight): Record<AsrConvention, Basis> {
   const high = sinAltitude(day.sky, 0);
   const noonShadow = Math.sqrt(Math.max(0, 1 - high * high)) / high;
-  // Where the standard Asr is estimated the Hanafi one is too, or it could come first.
-  if (high > LOW_SUN || (high > 0 && shadowInstant(day, 1 + noonShadow) !== null)) {
-    const instant = shadowInstant(day, heights + noonShadow);
-    if (instant !== null) return { kind: 'shadow', instant, heights, noonShadow };
-  }
-  const share = heights === 2 ? 2 / 3 : 1 / 2;
-  return { kind: 'lowSun', ...shared(day.noon, EVENING, day.sunset - day.noon, share) };
+  const standard = high > 0 && shadow(day, 1, noonShadow);
+  const hanafi = standard && shadow(day, 2, noonShadow);
+  return standard && hanafi
+    ? { standard, hanafi }
+    : { standard: lowSun(day, 1 / 2), hanafi: lowSun(day, 2 / 3) };
 }
 
 /** A Maghrib that has an angle. `isha` is null where Isha counts from this Maghrib. */

@@ -1,14 +1,22 @@
 // Keeps the times of consecutive days in order. Both steps change the times that they are given.
 import { MINUTE } from '../calendar/civilDate';
-import { TIME_NAMES } from './names';
-import type { PrayerTime } from './prayerDay';
+import type { AsrConvention } from './methods';
+import type { PrayerDay, PrayerTime } from './prayerDay';
+
+const TIMES_A_DAY = 7;
+
+/** A day's times in order. Both Asrs take part, so that choosing one moves no other time. */
+export const inSequence = (day: PrayerDay, asr: AsrConvention): PrayerTime[] =>
+  asr === 'hanafi'
+    ? [day.fajr, day.sunrise, day.dhuhr, day.otherAsr, day.asr, day.maghrib, day.isha]
+    : [day.fajr, day.sunrise, day.dhuhr, day.asr, day.otherAsr, day.maghrib, day.isha];
 
 /** The whole minutes by which a time can near the next. Only Isha may meet it, the next Fajr. */
 function roomAfter(times: PrayerTime[], index: number): number {
   const next = times[index + 1];
   const time = times[index];
   if (!next || !time) return Infinity;
-  return (next.at - time.at) / MINUTE - (TIME_NAMES[index % 6] === 'isha' ? 0 : 1);
+  return (next.at - time.at) / MINUTE - ((index + 1) % TIMES_A_DAY === 0 ? 0 : 1);
 }
 
 function move(time: PrayerTime, minutes: number) {

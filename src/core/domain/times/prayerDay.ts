@@ -53,6 +53,9 @@ export type Basis =
   /** Estimate: an Isha of `minutes` after Maghrib, stopped half way from sunset to sunrise. */
   | ({ kind: 'halfNight'; minutes: number } & Shared);
 
+/** Every estimate, and nothing else, is a share of some span. */
+export const isEstimate = (basis: Basis): boolean => 'share' in basis;
+
 /** Whose sun stands in where the day or a night beside it is under two hours. */
 export type StandIn =
   { rule: 'nearestLatitude'; lat: number } | { rule: 'nearestDay'; date: CivilDate };
@@ -78,6 +81,8 @@ export interface PrayerTime {
 
 export interface PrayerDay extends Record<TimeName, PrayerTime> {
   date: CivilDate;
+  /** Asr by the convention that is not chosen. */
+  otherAsr: PrayerTime;
   /** Without margin or rounding. */
   sunset: number;
   /** Set on a polar day, when every basis but Dhuhr's comes from the stand-in. */
