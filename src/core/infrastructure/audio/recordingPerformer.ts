@@ -2,6 +2,7 @@ import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import type { PlayOptions, SoundSource } from '@/src/core/application/audio/soundPlayer';
 import type { Performer } from '@/src/core/application/audio/soundStage';
+import { startWatchdog } from '@/src/core/application/audio/watchdog';
 
 import { applyAudioMode } from './audioMode';
 
@@ -22,7 +23,6 @@ export const recordingPerformer =
     let position = fromSeconds;
     let hasAdvanced = false;
     let pendingSeeks = 0;
-    let stalledSeconds = 0;
 
     const fail = () => finish('failed');
 
@@ -37,7 +37,7 @@ export const recordingPerformer =
         if (status.currentTime === position) return;
         position = status.currentTime;
         hasAdvanced = true;
-        stalledSeconds = 0;
+        watchdog.feed();
         onProgress?.(position);
       } else if (hasAdvanced && !pausedBy && !status.isBuffering && player.paused) {
         pausedBy = 'system';
@@ -47,7 +47,7 @@ export const recordingPerformer =
 
     async function seek(seconds: number) {
       position = seconds;
-      stalledSeconds = 0;
+      watchdog.feed();
       pendingSeeks += 1;
       // Without zero tolerance iOS lands wherever is quickest.
       await player.seekTo(seconds, 0, 0);
@@ -66,10 +66,7 @@ export const recordingPerformer =
     }
 
     const listener = player.addListener('playbackStatusUpdate', follow);
-    // Ticks are counted, not time, so that a suspended app does not wake to a false stall.
-    const watchdog = setInterval(() => {
-      if (!pausedBy && ++stalledSeconds >= STALL_SECONDS) fail();
-    }, 1000);
+    const watchdog = startWatchdog(STALL_SECONDS, fail, () => pausedBy !== undefined);
     prepare().catch(fail);
 
     return {
@@ -80,7 +77,7 @@ export const recordingPerformer =
       resume() {
         pausedBy = undefined;
         hasAdvanced = false;
-        stalledSeconds = 0;
+        watchdog.feed();
         if (phase === 'ready') player.play();
       },
       seek(seconds) {
@@ -89,7 +86,7 @@ export const recordingPerformer =
       },
       release() {
         phase = 'released';
-        clearInterval(watchdog);
+        watchdog.stop();
         listener.remove();
         player.pause();
         player.remove();

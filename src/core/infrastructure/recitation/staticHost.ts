@@ -1,0 +1,26 @@
+import type { RecitationHost } from '@/src/core/application/recitation/sources';
+import { trackPath } from '@/src/core/domain/recitation/reciters';
+
+const TIMINGS_TIMEOUT_MS = 10_000;
+
+/** The folder that `npm run recitation` builds, at this address. */
+export function staticHost(address: string): RecitationHost {
+  const root = address.replace(/\/+$/, '');
+  return {
+    audioUrl: (track) => `${root}/${trackPath(track)}.mp3`,
+    async timingsText(track) {
+      const controller = new AbortController();
+      const timeout = setTimeout(() => controller.abort(), TIMINGS_TIMEOUT_MS);
+      try {
+        const response = await fetch(`${root}/${trackPath(track)}.json`, {
+          signal: controller.signal,
+          credentials: 'omit',
+        });
+        if (!response.ok) throw new Error(`HTTP ${response.status}`);
+        return await response.text();
+      } finally {
+        clearTimeout(timeout);
+      }
+    },
+  };
+}
