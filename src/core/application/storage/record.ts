@@ -1,0 +1,66 @@
+import type * as z from 'zod/mini';
+
+/** One stored JSON value: its key, its shape and what it is before anything is stored. */
+export interface StoredRecord<T> {
+  key: string;
+  schema: z.ZodMiniType<T>;
+  initial: T;
+  /** Step n turns version n + 1 into version n + 2. */
+  migrations?: ((data: unknown) => unknown)[];
+}
+
+export const defineRecord = <T>(
+  record: StoredRecord<T> & { initial: NoInfer<T> },
+): StoredRecord<T> => record;
+
+const versionOf = (record: StoredRecord<unknown>) => (record.migrations?.length ?? 0) + 1;
+
+export const encodeRecord = <T>(record: StoredRecord<T>, data: T) =>
+  JSON.stringify({ version: versionOf(record), data });
+
+/** Reads all that can be read; `whole` is false when anything had to be left out. */
+export function decodeRecord<T>(
+  record: StoredRecord<T>,
+  text: string,
+): { value: T; whole: boolean } {
+  try {
+    const { version, data } = JSON.parse(text) as { version: number; data: unknown };
+    if (Number.isInteger(version) && version >= 1 && version <= versionOf(record)) {
+      const steps = record.migrations?.slice(version - 1) ?? [];
+      return salvage(
+        record,
+        steps.reduce((old, step) => step(old), data),
+      );
+    }
+  } catch {
+    // Cut short or not ours: the same as a version that we don't know.
+  }
+  return { value: record.initial, whole: false };
+}
+
+const MOST_REPAIRS = 500;
+
+function salvage<T>({ schema, initial }: StoredRecord<T>, stored: unknown) {
+  let data = stored;
+  for (let repairs = 0; repairs <= MOST_REPAIRS; repairs++) {
+    const result = schema.safeParse(data);
+    if (result.success) return { value: result.data, whole: repairs === 0 };
+    data = withoutFault(data, initial, result.error.issues[0]?.path ?? []);
+  }
+  return { value: initial, whole: false };
+}
+
+const isObject = (value: unknown): value is Record<PropertyKey, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Drops the bad item of a list, or puts a bad field back to its initial value. */
+function withoutFault(data: unknown, initial: unknown, [step, ...rest]: PropertyKey[]): unknown {
+  if (step === undefined || !isObject(data)) return initial;
+  if (Array.isArray(data)) return data.filter((_, index) => index !== step);
+  if (isObject(initial) && step in initial) {
+    const repaired = withoutFault(data[step], initial[step], rest);
+    return repaired === data[step] ? initial : { ...data, [step]: repaired };
+  }
+  if (!(step in data)) return initial;
+  return Object.fromEntries(Object.entries(data).filter(([key]) => key !== step));
+}
