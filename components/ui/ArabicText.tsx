@@ -1,0 +1,40 @@
+import { Platform, type TextProps } from 'react-native';
+
+import { ARABIC_FONT, useArabicFont } from '@/hooks/useArabicFont';
+
+import { Txt, type Tone } from './Txt';
+
+interface Props extends TextProps {
+  size?: number;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+// Anything tighter clips the vowel marks.
+const LINE_HEIGHT = 2.4;
+const IN_ARABIC = Platform.select({
+  web: { lang: 'ar', dir: 'rtl' } as TextProps,
+  default: { accessibilityLanguage: 'ar' },
+});
+
+export function ArabicText({ size = 28, centred, style, ...rest }: Props) {
+  const fontReady = useArabicFont();
+  return (
+    <Txt
+      variant="custom"
+      style={[
+        {
+          fontFamily: fontReady ? ARABIC_FONT : undefined,
+          opacity: fontReady ? 1 : 0,
+          fontSize: size,
+          lineHeight: size * LINE_HEIGHT,
+          writingDirection: 'rtl',
+          textAlign: centred ? 'center' : 'right',
+        },
+        style,
+      ]}
+      {...IN_ARABIC}
+      {...rest}
+    />
+  );
+}

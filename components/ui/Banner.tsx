@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+interface Props extends PropsWithChildren {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  /** Something went wrong, as opposed to something worth knowing. */
+  problem?: boolean;
+}
+
+/** A notice in the flow of a screen. Children are its buttons. */
+export function Banner({ title, message, icon, problem, children }: Props) {
+  return (
+    <View
+      role={problem ? 'alert' : 'note'}
+      className={`gap-3 rounded-lg border p-3 ${problem ? 'border-danger bg-card' : 'border-line bg-wash'}`}
+    >
+      <View className="flex-row gap-3">
+        <Icon
+          name={icon ?? (problem ? 'alert-circle' : 'info')}
+          tone={problem ? 'danger' : 'accent'}
+        />
+        <View className="flex-1 gap-1">
+          {title ? <Txt variant="label">{title}</Txt> : null}
+          <Txt variant="small">{message}</Txt>
+        </View>
+      </View>
+      {children ? <View className="flex-row flex-wrap justify-end gap-2">{children}</View> : null}
+    </View>
+  );
+}

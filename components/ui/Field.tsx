@@ -1,0 +1,53 @@
+import type { Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette, useScheme } from '@/providers/PaletteProvider';
+
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+interface Props extends TextInputProps {
+  label: string;
+  /** For a search field, whose icon and placeholder say what it is. */
+  hideLabel?: boolean;
+  icon?: IconName;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hideLabel, icon, hint, error, className = '', ...input }: Props) {
+  const palette = usePalette();
+  const scheme = useScheme();
+  const note = error || hint;
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!hideLabel && (
+        <Txt variant="label" tone="muted">
+          {label}
+        </Txt>
+      )}
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.muted}
+          keyboardAppearance={scheme}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`w-full rounded-lg border bg-card py-2.5 pr-3 text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${icon ? 'pl-10' : 'pl-3'} ${error ? 'border-danger' : 'border-outline'}`}
+          {...input}
+        />
+        {icon && (
+          <View className="pointer-events-none absolute left-3">
+            <Icon name={icon} size={18} tone="muted" />
+          </View>
+        )}
+      </View>
+      {note ? (
+        <Txt variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {note}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}

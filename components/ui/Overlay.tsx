@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/providers/DeviceProvider';
+import { PaletteScope, usePalette } from '@/providers/PaletteProvider';
+
+import { ToastOutlet } from './ToastOutlet';
+
+export interface OverlayProps extends PropsWithChildren {
+  open: boolean;
+  title: string;
+  onClose(): void;
+  /** Once it has gone. iOS refuses a share or another modal any sooner. */
+  onClosed?(): void;
+}
+
+const PLACES = {
+  bottom: { rise: 160, openMs: 260, closeMs: 150, frame: { marginTop: 'auto', maxWidth: 640 } },
+  centre: {
+    rise: 24,
+    openMs: 280,
+    closeMs: 200,
+    frame: { marginVertical: 'auto', maxWidth: 452, padding: 16 },
+  },
+} satisfies Record<string, { rise: number; openMs: number; closeMs: number; frame: ViewStyle }>;
+
+const EASE_OUT = Easing.bezier(0.16, 1, 0.3, 1);
+
+/** The scrim and motion that sheets and dialogs share. */
+export function Overlay({
+  open,
+  title,
+  onClose,
+  onClosed,
+  place,
+  children,
+}: OverlayProps & { place: keyof typeof PLACES }) {
+  const { rise, openMs, closeMs, frame } = PLACES[place];
+  const reducedMotion = useReducedMotion();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const [progress] = useState(() => new Animated.Value(0));
+  const [shown, setShown] = useState(open);
+  if (open && !shown) setShown(true);
+
+  const finishClosing = useEffectEvent(() => {
+    setShown(false);
+    // Android has no onDismiss.
+    if (Platform.OS === 'android') onClosed?.();
+  });
+
+  useEffect(() => {
+    if (!shown) return;
+    const motion = Animated.timing(progress, {
+      toValue: open ? 1 : 0,
+      duration: reducedMotion ? 0 : open ? openMs : closeMs,
+      easing: EASE_OUT,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    motion.start(({ finished }) => finished && !open && finishClosing());
+    return () => motion.stop();
+  }, [open, shown, progress, reducedMotion, openMs, closeMs]);
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] });
+
+  return (
+    <Modal
+      visible={shown}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <PaletteScope>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim, opacity: progress }]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 24 }}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              frame,
+              {
+                width: '100%',
+                alignSelf: 'center',
+                flexShrink: 1,
+                opacity: progress,
+                transform: [{ translateY }],
+              },
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastOutlet />
+      </PaletteScope>
+    </Modal>
+  );
+}

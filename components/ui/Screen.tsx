@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/goBack';
+import { useT } from '@/providers/LanguageProvider';
+
+import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
+import { ToastOutlet } from './ToastOutlet';
+import { Txt } from './Txt';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** A tab has a large title, a page a back arrow, and a modal a cross. */
+  kind?: 'tab' | 'page' | 'modal';
+  onBack?(): void;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False for a screen that brings its own list. */
+  scroll?: boolean;
+}
+
+export function Screen({
+  title,
+  kind = 'page',
+  onBack = goBack,
+  actions,
+  footer,
+  scroll = true,
+  children,
+}: Props) {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const isTab = kind === 'tab';
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
+    >
+      <View className={isTab ? '' : 'border-b border-line'}>
+        <View
+          className={`min-h-14 w-full max-w-page flex-row items-center gap-1 self-center py-1 pr-2 ${isTab ? 'pl-4 pt-3' : 'pl-2'}`}
+        >
+          {!isTab && (
+            <IconButton
+              icon={kind === 'modal' ? 'x' : 'arrow-left'}
+              label={t(kind === 'modal' ? 'common.close' : 'common.back')}
+              onPress={() => onBack()}
+            />
+          )}
+          <Txt
+            role="heading"
+            aria-level={1}
+            variant={isTab ? 'title' : 'strong'}
+            className={`flex-1 ${isTab ? '' : 'text-center'}`}
+          >
+            {title}
+          </Txt>
+          <View className="min-w-11 flex-row justify-end">{actions}</View>
+        </View>
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {scroll ? (
+          <Scroller>{children}</Scroller>
+        ) : (
+          <View className="w-full max-w-page flex-1 self-center">{children}</View>
+        )}
+        {footer && <View className="w-full max-w-page gap-2 self-center px-4 py-3">{footer}</View>}
+      </KeyboardAvoidingView>
+      {kind === 'modal' && <ToastOutlet />}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export function DownloadsProvider({ children }: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import type { Zone } from '../../domain/calendar/zones';
+import { defineRecord } from '../storage/record';
+
+/** Which clock is right, for as long as the phone's and the bundled rules differ by `gap` minutes. */
+export const clockAnswerRecord = defineRecord({
+  key: 'clock-answer',
+  schema: z.nullable(
+    z.object({ zone: z.string(), gap: z.number(), follow: z.enum(['phone', 'bundled']) }),
+  ),
+  initial: null,
+});
+
+export interface ClockDispute {
+  bundled: Zone;
+  phone: Zone;
+  gap: number;
+  /** Undefined until the user has said. */
+  follow?: 'phone' | 'bundled';
+}
+
+export function clockDispute(
+  bundled: Zone,
+  phone: Zone,
+  gap: number,
+  answer: typeof clockAnswerRecord.initial,
+): ClockDispute {
+  const answered = answer?.zone === bundled.name && answer.gap === gap;
+  return { bundled, phone, gap, follow: answered ? answer.follow : undefined };
+}
