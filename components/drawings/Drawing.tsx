@@ -23,7 +23,7 @@ export function Drawing({ size, label, children }: DrawingProps & { children: Re
       accessible
       role="img"
       aria-label={label}
-      className="overflow-hidden rounded-3xl bg-wash"
+      className="overflow-hidden rounded-2xl bg-wash"
       style={{ width: size, height: size }}
     >
       <Svg width={size} height={size} viewBox="0 0 800 800">
