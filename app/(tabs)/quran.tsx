@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { SurahIndex as default } from '@/components/quran/SurahIndex';

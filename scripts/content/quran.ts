@@ -82,6 +82,7 @@ export const job: ContentJob = {
     };
 
     const index = [
+      `export const BASMALA = ${JSON.stringify(arabic[0]?.[0])};`,
       `export const FIRST_SURAHS = ${JSON.stringify(firstSurahs)};`,
       'export const VOLUMES = {',
       writeEdition('arabic', arabic),

@@ -1,1 +1,14 @@
-export const quranServices = {};
+import { randomUUID } from 'expo-crypto';
+
+import * as volumes from '@/generated/quran/volumes';
+import { quranTextFrom, type QuranText } from '@/src/core/application/quran/quranText';
+
+import { readTextAsset } from '../assets/readTextAsset';
+import { shareText } from './shareText';
+
+// Built on use, so that start-up does not register the text's files.
+const quranText: QuranText = {
+  read: (surah, translation) => quranTextFrom(volumes, readTextAsset).read(surah, translation),
+};
+
+export const quranServices = { quranText, shareText, newBookmarkId: () => randomUUID() };

@@ -1,0 +1,1 @@
+export { SavedVerses as default } from '@/components/quran/SavedVerses';

@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useT } from '@/providers/LanguageProvider';
+import { lookUpVerse } from '@/src/core/domain/quran/verses';
+import { westernDigits } from '@/src/core/domain/text';
+
+import { MissingPlace } from './MissingPlace';
+import { openSurahIndex } from './openReader';
+import { SurahReader } from './SurahReader';
+
+const numberIn = (param: unknown) => Number(westernDigits(String(param)));
+
+export function ReaderRoute() {
+  const t = useT();
+  const { number, ayah } = useLocalSearchParams();
+  const place = lookUpVerse(numberIn(number), numberIn(ayah || 1));
+
+  if (place.kind === 'verse') {
+    const key = `${place.surah.number}:${place.ayah}`;
+    return <SurahReader key={key} surah={place.surah} openAt={place.ayah} />;
+  }
+
+  const surah = place.kind === 'noSuchVerse' ? place.surah : undefined;
+  return (
+    <Screen title={surah?.nameTr ?? t('common.tabs.quran')}>
+      <MissingPlace surah={surah}>
+        {surah && (
+          <Button
+            label={t('quran.missing.openSurah', { name: surah.nameTr })}
+            onPress={() => router.setParams({ ayah: 1 })}
+          />
+        )}
+        <Button
+          kind={surah ? 'plain' : 'filled'}
+          label={t('quran.allSurahs')}
+          onPress={openSurahIndex}
+        />
+      </MissingPlace>
+    </Screen>
+  );
+}

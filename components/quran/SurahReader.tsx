@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Scroller } from '@/components/ui/Scroller';
+import { useArabicFont } from '@/hooks/useArabicFont';
+import { useSurahText } from '@/hooks/useSurahText';
+import { useT } from '@/providers/LanguageProvider';
+import { usePalette } from '@/providers/PaletteProvider';
+import type { Surah } from '@/src/core/domain/quran/surahs';
+import type { VerseText } from '@/src/core/domain/quran/verses';
+
+import { VerseMenu } from './VerseMenu';
+import { VerseScroll } from './VerseScroll';
+
+export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number }) {
+  const t = useT();
+  const palette = usePalette();
+  const { text, failed, retry } = useSurahText(surah.number);
+  // Verses measured in another face would all change height when this one arrives.
+  const fontReady = useArabicFont();
+  const [menuVerse, setMenuVerse] = useState<VerseText>();
+
+  return (
+    <Screen title={surah.nameTr} scroll={false}>
+      {failed ? (
+        <Scroller>
+          <EmptyState
+            icon="alert-circle"
+            title={t('quran.reader.failed')}
+            message={t('quran.reader.failedHint')}
+          >
+            <Button label={t('common.retry')} onPress={retry} />
+          </EmptyState>
+        </Scroller>
+      ) : text && fontReady ? (
+        <VerseScroll
+          surah={surah}
+          text={text}
+          openAt={openAt}
+          recitedAyah={null}
+          onActions={setMenuVerse}
+        />
+      ) : (
+        <ActivityIndicator
+          aria-label={t('quran.reader.loading')}
+          color={palette.accent}
+          className="flex-1"
+        />
+      )}
+      {menuVerse && (
+        <VerseMenu verse={menuVerse} onPlay={() => {}} onDone={() => setMenuVerse(undefined)} />
+      )}
+    </Screen>
+  );
+}

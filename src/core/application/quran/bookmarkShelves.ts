@@ -1,0 +1,80 @@
+import * as z from 'zod/mini';
+
+import { NOTE_CODE_UNIT_LIMIT, noteProblem } from '@/src/core/domain/quran/note';
+import { SURAHS } from '@/src/core/domain/quran/surahs';
+import { verseExists, type VerseAddress } from '@/src/core/domain/quran/verses';
+
+import { defineRecord } from '../storage/record';
+import type { RecordStore } from '../storage/recordStore';
+
+/**
+ * Android cannot read back a value over about 2 MB. A verse has one bookmark at most, so a record
+ * for each hundred verses stays under 1 MB whatever the notes hold, and a change rewrites only one.
+ */
+const VERSES_PER_SHELF = 100;
+
+const VERSES_BEFORE = [0];
+for (const { ayahCount } of SURAHS) VERSES_BEFORE.push(VERSES_BEFORE.at(-1)! + ayahCount);
+
+const shelfNumberOf = ({ surah, ayah }: VerseAddress) =>
+  Math.floor((VERSES_BEFORE[surah - 1]! + ayah - 1) / VERSES_PER_SHELF);
+
+const bookmarkSchema = z.object({
+  id: z.string(),
+  surah: z.number(),
+  ayah: z.number(),
+  note: z.optional(z.string().check(z.maxLength(NOTE_CODE_UNIT_LIMIT))),
+  createdAt: z.number(),
+});
+
+export type VerseBookmark = z.infer<typeof bookmarkSchema>;
+
+const SHELVES = Array.from(
+  { length: Math.ceil(VERSES_BEFORE.at(-1)! / VERSES_PER_SHELF) },
+  (_, number) => {
+    const belongs = (verse: VerseAddress) => verseExists(verse) && shelfNumberOf(verse) === number;
+    return defineRecord({
+      key: `bookmarks/${number}`,
+      schema: z.array(bookmarkSchema.check(z.refine(belongs))),
+      initial: [],
+    });
+  },
+);
+
+export const shelfOf = (verse: VerseAddress) => SHELVES[shelfNumberOf(verse)]!;
+
+const isAt = (verse: VerseAddress) => (bookmark: VerseBookmark) =>
+  bookmark.surah === verse.surah && bookmark.ayah === verse.ayah;
+
+export const bookmarkAt = (store: RecordStore, verse: VerseAddress) =>
+  store.get(shelfOf(verse)).find(isAt(verse));
+
+/** Adds the bookmark. Where its verse has one already, that one takes the note and keeps its place. */
+export function keepBookmark(store: RecordStore, draft: VerseBookmark) {
+  const note = draft.note?.trim() || undefined;
+  if (note && noteProblem(note)) throw new RangeError('The note is too long.');
+  const bookmark = { ...(bookmarkAt(store, draft) ?? draft), note };
+  store.update(shelfOf(draft), (shelf) => [bookmark, ...shelf.filter((one) => !isAt(draft)(one))]);
+}
+
+/** Returns the undo, which leaves alone a bookmark that the verse has been given since. */
+export function discardBookmark(store: RecordStore, bookmark: VerseBookmark) {
+  store.update(shelfOf(bookmark), (shelf) => shelf.filter(({ id }) => id !== bookmark.id));
+  return () => {
+    if (!bookmarkAt(store, bookmark)) store.update(shelfOf(bookmark), (all) => [bookmark, ...all]);
+  };
+}
+
+/** A reader of every bookmark, newest first, that gives the same array until one changes. */
+export function newestFirstReader(store: RecordStore) {
+  let shelves: VerseBookmark[][] = [];
+  let sorted: VerseBookmark[] = [];
+  return () => {
+    const latest = SHELVES.map((shelf) => store.get(shelf));
+    if (latest.some((shelf, number) => shelf !== shelves[number])) {
+      shelves = latest;
+      sorted = latest.flat().sort((a, b) => b.createdAt - a.createdAt);
+    }
+    return sorted;
+  };
+}
