@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+
+import { MODES } from './options';
+import { TEMPLATE_IDS, type TemplateId } from './templates';
+
+const instant = z.number().check(z.gte(0), z.lt(Date.UTC(2100, 0)));
+
+export const sessionSchema = z.object({
+  id: z.string(),
+  templateId: z.enum(TEMPLATE_IDS),
+  mode: z.enum(MODES),
+  startedAt: instant,
+  completedAt: z.optional(instant),
+  stepsDone: z.int().check(z.nonnegative()),
+});
+export type PracticeSession = z.infer<typeof sessionSchema>;
+
+export const RECENT_SESSIONS = 200;
+
+/** The history, newest first, with this run in it once. Each prayer's latest run outlives the cap. */
+export function withSession(
+  history: readonly PracticeSession[],
+  session: PracticeSession,
+): PracticeSession[] {
+  const all = [session, ...history.filter(({ id }) => id !== session.id)];
+  return all.filter((each, i) => i < RECENT_SESSIONS || each === lastSession(all, each.templateId));
+}
+
+export const lastSession = (history: readonly PracticeSession[], templateId: TemplateId) =>
+  history.find((session) => session.templateId === templateId);
