@@ -5,6 +5,9 @@ import { join } from 'node:path';
 
 import { framesOf, type Frames } from './mp3';
 
+export const MEDIA_MIRROR = process.env.MEDIA_MIRROR ?? '../shared/media';
+const MEDIA_URL = process.env.MEDIA_URL ?? 'https://raw.githubusercontent.com';
+
 /** A server that sends nothing for this long is taken to be out of reach. */
 const SILENCE_MS = 5000;
 
@@ -27,8 +30,6 @@ async function download(url: string) {
 
 /** Reads a source recording from the mirror where there is one, and otherwise from the network. */
 export async function readRecording(source: string, sha256?: string): Promise<Frames> {
-  const { MEDIA_MIRROR = '../shared/media', MEDIA_URL = 'https://raw.githubusercontent.com' } =
-    process.env;
   const isOwnFile = source.startsWith('./');
   const isLocal = isOwnFile || existsSync(MEDIA_MIRROR);
   const place = isOwnFile

@@ -4,7 +4,7 @@ import { createDeviceAudio } from '@/src/core/infrastructure/audio/deviceAudio';
 
 import { players, setAudioModeAsync } from './fakeExpoAudio';
 
-jest.mock('expo-audio', () => require('./fakeExpoAudio'));
+jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio'));
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: jest.fn(),
   speak: jest.fn(),

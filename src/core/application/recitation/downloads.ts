@@ -7,13 +7,10 @@ import { streamOf, type DownloadFolder, type RecitationHost } from './sources';
 
 const STALL_SECONDS = 20;
 
-type DownloadFault = 'transfer' | 'space';
-type FaultListener = (fault: DownloadFault) => void;
-
 type DownloadState =
   | { state: 'downloading'; percent: number }
   | { state: 'cached'; bytes: number }
-  | { state: 'failed'; fault: DownloadFault };
+  | { state: 'failed'; fault: 'transfer' | 'space' };
 
 /** A track that has no entry is remote. */
 export type Download = { track: Track } & DownloadState;
@@ -36,7 +33,7 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     transfers.delete(trackPath(track));
   }
 
-  async function transfer(track: Track, signal: AbortSignal, onFault?: FaultListener) {
+  async function transfer(track: Track, signal: AbortSignal) {
     // Its own name, since an aborted transfer may still be writing when the next one begins.
     const part = fileNameOf(track, `${++attempts}.part`);
     let bytes = 0;
@@ -46,7 +43,6 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
       if (signal.aborted) return;
       abort(track);
       show(track, state);
-      if (state.state === 'failed') onFault?.(state.fault);
     };
     const watchdog = startWatchdog(STALL_SECONDS, () =>
       end({ state: 'failed', fault: 'transfer' }),
@@ -90,13 +86,13 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     entries,
 
     /** Starts or retries. */
-    async start(track: Track, onFault?: FaultListener) {
+    async start(track: Track) {
       const key = trackPath(track);
       if (transfers.has(key) || entries.get()[key]?.state === 'cached') return;
       const controller = new AbortController();
       transfers.set(key, controller);
       show(track, { state: 'downloading', percent: 0 });
-      await transfer(track, controller.signal, onFault);
+      await transfer(track, controller.signal);
     },
 
     /** Cancels or deletes. */
