@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { PlaceScreen as default } from '@/components/places/PlaceScreen';

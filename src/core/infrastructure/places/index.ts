@@ -1,1 +1,4 @@
-export const placeServices = {};
+import { bundledCities } from './bundledCities';
+import { devicePosition } from './devicePosition';
+
+export const placeServices = { cities: bundledCities, position: devicePosition };

@@ -1,0 +1,77 @@
+import type { Language } from '../language';
+import { distanceKm, type Point } from './point';
+
+/** A name in those languages that write it differently. */
+export type LocalNames = Partial<Record<Language, string>>;
+
+export interface City extends Point {
+  id: string;
+  name: string;
+  region: string;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+  elevation: number;
+  timezone: string;
+  localNames?: LocalNames;
+  localRegions?: LocalNames;
+}
+
+export interface Region {
+  name: string;
+  country: string;
+  localNames?: LocalNames;
+  /** The folded words that narrow a search to it, with a space around each. */
+  words: string;
+}
+
+/** The bundled cities, largest first. Columns parse far faster than 53,000 objects. */
+export interface CityList {
+  name: string[];
+  lat: number[];
+  lon: number[];
+  elevation: number[];
+  population: number[];
+  /** Positions in `zones`. */
+  zone: number[];
+  /** Positions in `regions`. */
+  region: number[];
+  /** By language, then by row. */
+  localNames: Partial<Record<Language, Record<number, string>>>;
+  zones: string[];
+  regions: Region[];
+  /** As `Region.words`, by country code. */
+  countryWords: Record<string, string>;
+}
+
+export function cityAt(list: CityList, row: number): City {
+  const region = list.regions[list.region[row]!]!;
+  const point = { lat: list.lat[row]!, lon: list.lon[row]! };
+  const localNames = Object.entries(list.localNames).flatMap(([language, names]) =>
+    names[row] ? [[language, names[row]]] : [],
+  );
+  return {
+    ...point,
+    id: `${list.name[row]}@${point.lat},${point.lon}`,
+    name: list.name[row]!,
+    region: region.name,
+    country: region.country,
+    elevation: list.elevation[row]!,
+    timezone: list.zones[list.zone[row]!]!,
+    localNames: Object.fromEntries(localNames),
+    localRegions: region.localNames,
+  };
+}
+
+const KM_PER_DEGREE = 111;
+
+export function nearestRow(list: Pick<CityList, 'lat' | 'lon'>, point: Point): number {
+  let nearest = 0;
+  let nearestKm = Infinity;
+  list.lat.forEach((lat, row) => {
+    // The difference in latitude alone rules out nearly every row, with no trigonometry.
+    if (Math.abs(lat - point.lat) * KM_PER_DEGREE > nearestKm) return;
+    const km = distanceKm(point, { lat, lon: list.lon[row]! });
+    if (km < nearestKm) [nearest, nearestKm] = [row, km];
+  });
+  return nearest;
+}
