@@ -1,10 +1,8 @@
+import { players, setAudioModeAsync } from 'expo-audio';
 import * as speech from 'expo-speech';
 
 import { createDeviceAudio } from '@/src/core/infrastructure/audio/deviceAudio';
 
-import { players, setAudioModeAsync } from './fakeExpoAudio';
-
-jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio'));
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: jest.fn(),
   speak: jest.fn(),

@@ -1,5 +1,6 @@
-// expo-audio as its sources behave: failure and the end are each told in one event, calls return
-// nothing, and a released player throws.
+/* global jest */
+// The real module cannot load in Jest. This one behaves as its sources do: failure and the end are
+// each told in one event, calls return nothing, and a released player throws.
 export const players = [];
 export const setAudioModeAsync = jest.fn(async () => {});
 
