@@ -1,0 +1,1 @@
+export { MosqueScreen as default } from '@/components/mosque/MosqueScreen';

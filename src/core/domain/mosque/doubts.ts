@@ -1,0 +1,49 @@
+// Signs that the typed figures are not a timetable's starting times for this place and date.
+import { type CivilDate, MINUTE } from '../calendar/civilDate';
+import { RANGES } from '../times/calculation';
+import type { TimeName } from '../times/names';
+import { type Fit, largest, type Sighting } from './fit';
+
+/** How near, in minutes, some method must come once the hour is taken off. */
+const NEAR_AN_HOUR = 15;
+/** No authority's margin is this many minutes. */
+const LATE = 10;
+
+export interface HourOff {
+  date: CivilDate;
+  direction: 'later' | 'earlier';
+}
+
+/** The first date whose times no method comes near as typed, though one does an hour away. */
+export function findHourOff(fits: Fit[], sightings: Sighting[]): HourOff | null {
+  for (const date of new Set(sightings.map((sighting) => sighting.date))) {
+    const gapsByFit = fits.map(({ gaps }) => gaps.filter((_, i) => sightings[i]!.date === date));
+    const comesWithin = (minutes: number, shift: number) =>
+      gapsByFit.some((gaps) => gaps.every((gap) => Math.abs(gap - shift) <= minutes));
+    if (comesWithin(RANGES.adjustment.max, 0)) continue;
+    if (comesWithin(NEAR_AN_HOUR, 60)) return { date, direction: 'later' };
+    if (comesWithin(NEAR_AN_HOUR, -60)) return { date, direction: 'earlier' };
+  }
+  return null;
+}
+
+/**
+ * Congregations gather well after a prayer's start, mostly on round minutes. Dhuhr tells most,
+ * since methods agree on it; a sunrise that is late too points to another town's timetable.
+ */
+export function looksLikeCongregation({ gaps }: Fit, sightings: Sighting[]): boolean {
+  const typed = sightings.map((sighting, index) => ({ ...sighting, gap: gaps[index]! }));
+  const allLate = (name: TimeName) => {
+    const times = typed.filter((time) => time.name === name);
+    return times.length > 0 && times.every(({ gap }) => gap >= LATE);
+  };
+  if (allLate('dhuhr') && !allLate('sunrise')) return true;
+
+  // Maghrib is prayed at once, so it stays on odd minutes.
+  const set = typed.filter(({ name }) => name !== 'sunrise' && name !== 'maghrib');
+  return (
+    set.length >= 2 &&
+    set.every(({ at }) => at % (5 * MINUTE) === 0) &&
+    largest(set.map(({ gap }) => Math.max(0, gap))) >= LATE
+  );
+}
