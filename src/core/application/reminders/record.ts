@@ -1,0 +1,41 @@
+import * as z from 'zod/mini';
+
+import { MAX_MINUTES_BEFORE, REMINDER_SOUNDS } from '../../domain/reminders/reminder';
+import { PRAYER_NAMES, type PrayerName } from '../../domain/times/names';
+import { defineRecord } from '../storage/record';
+import type { Notice } from './notifier';
+
+const reminderSchema = z.object({
+  enabled: z.boolean(),
+  sound: z.enum(REMINDER_SOUNDS),
+  offsetMin: z.int().check(z.gte(0), z.lte(MAX_MINUTES_BEFORE)),
+  scheduledIds: z.array(z.string()),
+});
+
+type StoredReminders = Record<PrayerName, z.infer<typeof reminderSchema>>;
+
+const forEachPrayer = <T>(make: (prayer: PrayerName) => T) =>
+  Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, make(prayer)])) as Record<PrayerName, T>;
+
+export const remindersRecord = defineRecord<StoredReminders>({
+  key: 'reminders',
+  schema: z.object(forEachPrayer(() => reminderSchema)),
+  initial: forEachPrayer(() => ({
+    enabled: false,
+    sound: 'adhan',
+    offsetMin: 0,
+    scheduledIds: [],
+  })),
+});
+
+export const allTurnedOff = (reminders: StoredReminders) =>
+  forEachPrayer((prayer) => ({ ...reminders[prayer], enabled: false }));
+
+/** Gives `reminders` itself back when the ids are as stored, so that nothing is written. */
+export function withScheduledIds(reminders: StoredReminders, pending: Notice[]) {
+  const updated = forEachPrayer((prayer) => ({
+    ...reminders[prayer],
+    scheduledIds: pending.filter((notice) => notice.prayer?.name === prayer).map(({ id }) => id),
+  }));
+  return JSON.stringify(updated) === JSON.stringify(reminders) ? reminders : updated;
+}
