@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { LearnScreen as default } from '@/components/learn/LearnScreen';
