@@ -1,6 +1,6 @@
-import { Card } from '@/components/ui/Card';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Spot } from '@/src/core/application/places/naming';

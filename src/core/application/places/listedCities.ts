@@ -1,4 +1,4 @@
-import { cityAt, nearestRow, type CityList } from '../../domain/places/cityList';
+import { cityNear, type CityList } from '../../domain/places/cityList';
 import { rankCities } from '../../domain/places/rankCities';
 import type { CitySource } from './sources';
 
@@ -26,10 +26,7 @@ export function listedCities({ readList, readIndex, zoneAt }: CityFiles): CitySo
   return {
     prepare,
     searchCities: async (query) => rankCities(...(await prepare()), query),
-    async nearestCity(point) {
-      const cities = await list();
-      return cityAt(cities, nearestRow(cities, point));
-    },
+    nearestCity: async (point) => cityNear(await list(), point),
     zoneAt,
   };
 }

@@ -18,11 +18,9 @@ export interface Naming {
 const REACH_KM = { zone: 10, name: 50, country: 500 };
 
 export function spotOf({ localNames, localRegions, ...city }: City, language: Language): Spot {
-  return {
-    ...city,
-    name: localNames?.[language] ?? city.name,
-    region: localRegions?.[language] ?? city.region,
-  };
+  const name = localNames?.[language] ?? city.name;
+  const region = localRegions?.[language] ?? (city.region === city.name ? name : city.region);
+  return { ...city, name, region };
 }
 
 async function zoneNear(point: Point, city: City, { cities, phoneZone }: Naming) {

@@ -75,3 +75,24 @@ export function nearestRow(list: Pick<CityList, 'lat' | 'lon'>, point: Point): n
   });
   return nearest;
 }
+
+/** Dense, so that a city's circle stays inside its real edge. */
+const PEOPLE_PER_KM2 = 15_000;
+const TIMES_LARGER = 10;
+
+/**
+ * The nearest city, under the name of a far larger one if the point lies inside that: the Eiffel
+ * Tower is nearer to the centre of Neuilly than to that of Paris.
+ */
+export function cityNear(list: CityList, point: Point): City {
+  const nearest = nearestRow(list, point);
+  const around = list.population.findIndex(
+    (population, row) =>
+      list.region[row] === list.region[nearest] &&
+      population > list.population[nearest]! * TIMES_LARGER &&
+      distanceKm(point, { lat: list.lat[row]!, lon: list.lon[row]! }) <
+        Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI),
+  );
+  const { name, localNames } = cityAt(list, around < 0 ? nearest : around);
+  return { ...cityAt(list, nearest), name, localNames };
+}
