@@ -50,7 +50,7 @@ function Quotation({ lines, source }: PropsOf<'quote'>) {
   return (
     <Card>
       {lines.map(({ arabic, reading, meaning }, index) => (
-        <View key={index} className="gap-1">
+        <View key={index} className="gap-2">
           <ArabicText size={24}>{arabic}</ArabicText>
           {reading ? (
             <Txt tone="accent" className="italic">
