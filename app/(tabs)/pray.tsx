@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { PrayHub as default } from '@/components/prayer/PrayHub';

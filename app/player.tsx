@@ -1,0 +1,1 @@
+export { LinkedPrayer as default } from '@/components/prayer/PrayerRun';

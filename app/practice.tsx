@@ -1,0 +1,1 @@
+export { PracticeLibrary as default } from '@/components/prayer/PracticeLibrary';

@@ -1,0 +1,1 @@
+export { WuduTutorial as default } from '@/components/prayer/WuduTutorial';

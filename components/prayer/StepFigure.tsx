@@ -1,0 +1,74 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { PostureDrawing } from '@/components/drawings/PostureDrawing';
+import { WuduDrawing } from '@/components/drawings/WuduDrawing';
+import { Scroller } from '@/components/ui/Scroller';
+import { Txt } from '@/components/ui/Txt';
+import { useT } from '@/providers/LanguageProvider';
+import { BASMALA } from '@/src/core/domain/prayer/phrases';
+import type { Step } from '@/src/core/domain/prayer/steps';
+
+interface Props {
+  step: Step;
+  round: number;
+  unheard: boolean;
+}
+
+// On a shorter screen the name stands beside the drawing, to leave room for the words.
+const TALL_SCREEN = 720;
+
+export function StepFigure({ step, round, unheard }: Props) {
+  const t = useT();
+  const { width, height, fontScale } = useWindowDimensions();
+  const { posture, stage, recitation, phrase, repeat } = step;
+  const stacked = height / fontScale >= TALL_SCREEN || !(posture ?? stage);
+  const size = Math.round(stacked ? height / 4 : Math.min(width * 0.42, height / 4));
+  const name = t(`prayer.steps.${step.action}.name`, {
+    surah: recitation && t(`prayer.surahs.${recitation.surah}`),
+  });
+  const notes = [
+    recitation &&
+      (phrase === BASMALA && recitation.surah !== 1
+        ? t('prayer.player.basmala')
+        : t('prayer.player.ayah', { ayah: phrase?.split(':')[1] })),
+    recitation && t(`prayer.voices.${recitation.voice}`),
+    (repeat > 1 || stage) && `${repeat}×`,
+    round > 1 && t('prayer.player.round', { round, times: repeat }),
+    unheard && t('prayer.player.textOnly'),
+  ].filter((note) => typeof note === 'string');
+
+  return (
+    // It scrolls only when very large text would leave the words no room.
+    <Scroller
+      style={{ flexGrow: 0 }}
+      contentContainerClassName={`items-center justify-center gap-x-3 gap-y-2 px-4 py-2 ${stacked ? '' : 'flex-row flex-wrap'}`}
+    >
+      {posture && <PostureDrawing posture={posture} size={size} label={name} />}
+      {stage && <WuduDrawing stage={stage} size={size} label={name} />}
+      <View
+        className={`max-w-full gap-1 ${stacked ? 'items-center' : 'grow basis-[8rem]'}`}
+        style={{ minWidth: Math.min(128 * fontScale, width - 32) }}
+      >
+        <Txt
+          testID="step-name"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant={stacked ? 'heading' : 'strong'}
+          className={stacked ? 'text-center' : ''}
+        >
+          {name}
+        </Txt>
+        <View className={`flex-row flex-wrap gap-1 ${stacked ? 'justify-center' : ''}`}>
+          {notes.map((note) => (
+            <View key={note} className="max-w-full rounded-lg bg-wash px-2.5 py-0.5">
+              <Txt variant="label" tone="accent">
+                {note}
+              </Txt>
+            </View>
+          ))}
+        </View>
+      </View>
+    </Scroller>
+  );
+}
