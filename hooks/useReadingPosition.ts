@@ -5,13 +5,16 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { positionKeeper } from '@/src/core/application/quran/positionKeeper';
 
-/** Gives the function that is told of the verse on screen. */
-export function useReadingPosition() {
+export function useReadingPosition(surah: number, openAt: number) {
   const store = useStore();
   const { clock } = useServices();
-  const keeper = useMemo(() => positionKeeper(store, clock), [store, clock]);
+  const keeper = useMemo(
+    () => positionKeeper(store, clock, { surah, ayah: openAt }),
+    [store, clock, surah, openAt],
+  );
 
   useEffect(() => {
+    keeper.flush();
     // An app is killed from the background, with no further warning.
     const subscription = AppState.addEventListener('change', keeper.flush);
     return () => {
@@ -20,5 +23,5 @@ export function useReadingPosition() {
     };
   }, [keeper]);
 
-  return keeper.see;
+  return keeper;
 }

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { RecitationBar } from '@/components/recitation/RecitationBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
 import { useArabicFont } from '@/hooks/useArabicFont';
+import { useReadingPosition } from '@/hooks/useReadingPosition';
+import { useRecitation } from '@/hooks/useRecitation';
 import { useSurahText } from '@/hooks/useSurahText';
 import { useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
@@ -21,6 +24,8 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
   const { text, failed, retry } = useSurahText(surah.number);
   // Verses measured in another face would all change height when this one arrives.
   const fontReady = useArabicFont();
+  const recitation = useRecitation(surah.number);
+  const position = useReadingPosition(surah.number, openAt);
   const [menuVerse, setMenuVerse] = useState<VerseText>();
 
   return (
@@ -40,7 +45,8 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
           surah={surah}
           text={text}
           openAt={openAt}
-          recitedAyah={null}
+          recitedAyah={recitation.ayah}
+          onAyahInView={position.see}
           onActions={setMenuVerse}
         />
       ) : (
@@ -50,8 +56,13 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
           className="flex-1"
         />
       )}
+      <RecitationBar recitation={recitation} startAyah={position.ayah} />
       {menuVerse && (
-        <VerseMenu verse={menuVerse} onPlay={() => {}} onDone={() => setMenuVerse(undefined)} />
+        <VerseMenu
+          verse={menuVerse}
+          onPlay={recitation.playFrom}
+          onDone={() => setMenuVerse(undefined)}
+        />
       )}
     </Screen>
   );

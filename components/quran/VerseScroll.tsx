@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useReadingPosition } from '@/hooks/useReadingPosition';
 import type { SurahText } from '@/src/core/application/quran/quranText';
 import type { Surah } from '@/src/core/domain/quran/surahs';
 import type { VerseText } from '@/src/core/domain/quran/verses';
@@ -15,6 +13,7 @@ interface Props {
   text: SurahText;
   openAt: number;
   recitedAyah: number | null;
+  onAyahInView(ayah: number): void;
   onActions(verse: VerseText): void;
 }
 
@@ -26,10 +25,8 @@ const WIDEST_COLUMN = 640;
 /** Row 0 is the surah's opening, which the first verse is shown with; row n is verse n. */
 const rowOf = (ayah: number) => (ayah > 1 ? ayah : 0);
 
-export function VerseScroll({ surah, text, openAt, recitedAyah, onActions }: Props) {
+export function VerseScroll({ surah, text, openAt, recitedAyah, onAyahInView, onActions }: Props) {
   const { width, fontScale } = useWindowDimensions();
-  const seeVerse = useReadingPosition();
-  useEffect(() => seeVerse({ surah: surah.number, ayah: openAt }), [seeVerse, surah, openAt]);
 
   const perCharacter =
     (AREA_PER_ARABIC_CHARACTER * fontScale ** 2) / Math.min(width, WIDEST_COLUMN);
@@ -42,7 +39,7 @@ export function VerseScroll({ surah, text, openAt, recitedAyah, onActions }: Pro
       guessedHeights={[LEAST_ROW_HEIGHT, ...text.verses.map(guess)]}
       openAt={rowOf(openAt)}
       follow={recitedAyah === null ? null : rowOf(recitedAyah)}
-      onRowInView={(row) => seeVerse({ surah: surah.number, ayah: Math.max(1, row) })}
+      onRowInView={(row) => onAyahInView(Math.max(1, row))}
       renderRow={(row) => {
         const verse = text.verses[row - 1];
         return verse ? (

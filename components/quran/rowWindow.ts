@@ -13,6 +13,9 @@ const ROWS_KEPT = 10;
 /** A row is aimed at just inside its edge, or rounding could make the row above the anchor. */
 const INSIDE = 1;
 
+/** A row with less than this left on screen has been read. */
+const LAST_LINES = 64;
+
 /** Decides which rows of a long column to draw, from guessed heights that measuring corrects. */
 export function rowWindow(guesses: number[], openAt: number, screenHeight: number) {
   const heights = [...guesses];
@@ -76,8 +79,8 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
       return () => void listeners.delete(listener);
     },
 
-    /** The row being read: the top one, unless only its last lines are left. */
-    rowInView: () => rowAt(viewHeight / 10),
+    /** The row being read. */
+    rowInView: () => rowAt(LAST_LINES),
 
     /** True when reaching the row changes no height above it, which would spoil an animation. */
     isJustAhead: (row: number) => row >= top.row && row <= state.last,

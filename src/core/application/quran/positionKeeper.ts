@@ -7,19 +7,17 @@ import { readingPositionRecord } from './readerRecords';
 const PAUSE_BETWEEN_WRITES_MS = 1500;
 
 /** Stores the verse on screen at once, and then sparingly for as long as it keeps changing. */
-export function positionKeeper(store: RecordStore, clock: DeviceClock) {
-  let unsaved: VerseAddress | undefined;
+export function positionKeeper(store: RecordStore, clock: DeviceClock, opened: VerseAddress) {
+  let { ayah } = opened;
+  let written: number | undefined;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   function flush() {
     clearTimeout(pause);
     pause = undefined;
-    const verse = unsaved;
-    unsaved = undefined;
-    const stored = store.get(readingPositionRecord);
-    if (!verse || (stored?.surah === verse.surah && stored.ayah === verse.ayah)) return false;
-    const { surah, ayah } = verse;
-    store.update(readingPositionRecord, { surah, ayah, updatedAt: clock.now() });
+    if (ayah === written) return false;
+    written = ayah;
+    store.update(readingPositionRecord, { surah: opened.surah, ayah, updatedAt: clock.now() });
     return true;
   }
 
@@ -29,8 +27,9 @@ export function positionKeeper(store: RecordStore, clock: DeviceClock) {
 
   return {
     flush,
-    see(verse: VerseAddress) {
-      unsaved = verse;
+    ayah: () => ayah,
+    see(onScreen: number) {
+      ayah = onScreen;
       if (pause === undefined) writeThenPause();
     },
   };
