@@ -29,15 +29,24 @@ test.each([
   expect(point.lon).toBeCloseTo(lon, 4);
 });
 
-test.each(['21.4225', '21,4225', '75011', '00-950', '21.4, 39.8, 5', '21N 39S', '-21N 39E', '1.2.3 4'])(
-  '%s is not a whole position',
-  (text) => expect(readCoordinates(text)).toBe('incomplete'),
-);
+test.each([
+  '21.4225',
+  '21,4225',
+  '75011',
+  '00-950',
+  '21.4, 39.8, 5',
+  '21N 39S',
+  '-21N 39E',
+  '1.2.3 4',
+])('%s is not a whole position', (text) => expect(readCoordinates(text)).toBe('incomplete'));
 
 test.each(['91, 10', '106.8, -6.2', '10, 181', `21°61'N 39°E`])('%s is out of range', (text) => {
   expect(readCoordinates(text)).toBe('outOfRange');
 });
 
-test.each(['Sens', 'Los', 'Все', '6th of October', 'Paris 15', '25 de Mayo'])('%s is a name', (text) => {
-  expect(readCoordinates(text)).toBeUndefined();
-});
+test.each(['Sens', 'Los', 'Все', '6th of October', 'Paris 15', '25 de Mayo'])(
+  '%s is a name',
+  (text) => {
+    expect(readCoordinates(text)).toBeUndefined();
+  },
+);

@@ -29,7 +29,9 @@ describe('naming a point', () => {
     for (let lat = -90; lat <= 90; lat += 15) {
       for (let lon = -180; lon <= 180; lon += 15) {
         const spot = await spotAt({ lat, lon }, naming);
-        expect(placeSchema.safeParse({ ...spot, source: 'gps', updatedAt: 0 }).error).toBeUndefined();
+        expect(
+          placeSchema.safeParse({ ...spot, source: 'gps', updatedAt: 0 }).error,
+        ).toBeUndefined();
       }
     }
   });
@@ -42,12 +44,15 @@ describe('naming a point', () => {
     [20, 'Europe/Madrid', 'Europe/Madrid'],
     [20, 'Asia/Tokyo', 'Europe/Lisbon'],
     [80, 'Europe/Madrid', 'Europe/Lisbon'],
-  ])('%d km from a Spanish city, on Portugal’s side of the map, %s gives %s', async (km, phoneZone, zone) => {
-    const city = { name: 'Badajoz', lat: 39, lon: -7, timezone: 'Europe/Madrid' };
-    const border = { nearestCity: async () => city, zoneAt: async () => 'Europe/Lisbon' };
-    const point = { lat: 39 + km / 111, lon: -7 };
-    expect((await spotAt(point, { ...naming, cities: border, phoneZone })).timezone).toBe(zone);
-  });
+  ])(
+    '%d km from a Spanish city, on Portugal’s side of the map, %s gives %s',
+    async (km, phoneZone, zone) => {
+      const city = { name: 'Badajoz', lat: 39, lon: -7, timezone: 'Europe/Madrid' };
+      const border = { nearestCity: async () => city, zoneAt: async () => 'Europe/Lisbon' };
+      const point = { lat: 39 + km / 111, lon: -7 };
+      expect((await spotAt(point, { ...naming, cities: border, phoneZone })).timezone).toBe(zone);
+    },
+  );
 
   test('renames a place in another language, unless coordinates name it', async () => {
     const russian = { ...naming, language: 'ru' };
@@ -69,15 +74,28 @@ describe('the silent refresh', () => {
   async function follow(from, hours, answer) {
     const fix = jest.fn(async () => answer);
     const nearestCity = jest.fn(cities.nearestCity);
-    const spot = await followUser(from, from.updatedAt + hours * HOUR, { fix }, {
-      ...naming,
-      cities: { ...cities, nearestCity },
-    });
-    return { moved: Boolean(spot), fixes: fix.mock.calls.flat(), lookups: nearestCity.mock.calls.length };
+    const spot = await followUser(
+      from,
+      from.updatedAt + hours * HOUR,
+      { fix },
+      {
+        ...naming,
+        cities: { ...cities, nearestCity },
+      },
+    );
+    return {
+      moved: Boolean(spot),
+      fixes: fix.mock.calls.flat(),
+      lookups: nearestCity.mock.calls.length,
+    };
   }
 
   test.each([6.1, -48])('follows a move of over 5 km after %d hours', async (hours) => {
-    expect(await follow(place, hours, north(5.2))).toEqual({ moved: true, fixes: ['quiet'], lookups: 1 });
+    expect(await follow(place, hours, north(5.2))).toEqual({
+      moved: true,
+      fixes: ['quiet'],
+      lookups: 1,
+    });
   });
 
   test.each([

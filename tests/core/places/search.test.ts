@@ -56,9 +56,12 @@ test.each([
   expect((await first(query)).region).toBe(region);
 });
 
-test.each(['Paris, Japan', 'zzzzqq', 'a', '', '?!', 'constructor'])('"%s" finds nothing', async (query) => {
-  expect(await cities.searchCities(query)).toEqual([]);
-});
+test.each(['Paris, Japan', 'zzzzqq', 'a', '', '?!', 'constructor'])(
+  '"%s" finds nothing',
+  async (query) => {
+    expect(await cities.searchCities(query)).toEqual([]);
+  },
+);
 
 test('a whole name comes before a larger city that only starts with it', async () => {
   const names = (await cities.searchCities('Bir')).map((city) => city.name);

@@ -16,7 +16,7 @@ const OFFLINE = 'Search needs internet; use GPS or try later.';
 const { source, updatedAt, ...casablanca } = PLACES.casablanca;
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const type = (text) => fireEvent.changeText(screen.getByLabelText('City or coordinates'), text);
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const saved = (storage) => JSON.parse(storage.entries.get('prayer-guide/place')).data;
 const after = (ms, value) => new Promise((resolve) => setTimeout(resolve, ms, value));
 
@@ -80,7 +80,9 @@ test('a source that takes over 5 seconds counts as unreachable', async () => {
 });
 
 test('a slow answer does not replace a newer one', async () => {
-  await open({ searchCities: (query) => (query === 'ca' ? after(3000, [casablanca]) : after(0, [])) });
+  await open({
+    searchCities: (query) => (query === 'ca' ? after(3000, [casablanca]) : after(0, [])),
+  });
   type('ca');
   await pass(500);
   type('caxx');
@@ -134,7 +136,11 @@ describe('the silent refresh', () => {
     expect(saved(storage).name).toBe('London');
     jest.setSystemTime(Date.now() + 7 * 3_600_000);
     await comeBack();
-    expect(saved(storage)).toMatchObject({ name: 'Casablanca', source: 'gps', updatedAt: Date.now() });
+    expect(saved(storage)).toMatchObject({
+      name: 'Casablanca',
+      source: 'gps',
+      updatedAt: Date.now(),
+    });
   });
 
   test('gives way to a city chosen while it waits', async () => {

@@ -83,17 +83,20 @@ test('silence means no sensor, until a heading comes; a still phone is not that'
   expect(screen.queryByText(/No compass found/)).toBeNull();
 });
 
-test.each(['android', 'ios'])('on %s a searched city shows the number and offers the permission', async (system) => {
-  Object.assign(phone, { system, permission: { granted: false, canAskAgain: true } });
-  await open();
-  screen.getByText('119°');
-  expect([phone.prompts, phone.watchesWithoutPermission]).toEqual([0, 0]);
+test.each(['android', 'ios'])(
+  'on %s a searched city shows the number and offers the permission',
+  async (system) => {
+    Object.assign(phone, { system, permission: { granted: false, canAskAgain: true } });
+    await open();
+    screen.getByText('119°');
+    expect([phone.prompts, phone.watchesWithoutPermission]).toEqual([0, 0]);
 
-  await press('Allow');
-  await pass();
-  turnTo(119);
-  screen.getByText('Facing the Qibla');
-});
+    await press('Allow');
+    await pass();
+    turnTo(119);
+    screen.getByText('Facing the Qibla');
+  },
+);
 
 test('after a final refusal it leads to the settings, and starts on the return', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
@@ -103,7 +106,9 @@ test('after a final refusal it leads to the settings, and starts on the return',
   expect(openSettings).toHaveBeenCalled();
 
   phone.permission = { granted: true };
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listen]) => listen('active')));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listen]) => listen('active')),
+  );
   await pass();
   turnTo(119);
   screen.getByText('Facing the Qibla');

@@ -31,8 +31,8 @@ function tidy(typed: string): string {
     .replace(/[\s()[\]\u200e\u200f\u202a-\u202e\u2066-\u2069]+/g, ' ')
     .trim();
   const lettered = COMPASS_POINTS.reduce((all, [from, to]) => all.replace(from, to), text);
-  // Where there is a decimal point, a comma can only part the two numbers.
-  return lettered.includes('.') ? lettered : lettered.replace(/(\d+),(\d+)/g, '$1.$2');
+  // A comma between digits is a decimal mark, unless either number has a point already.
+  return lettered.replace(/(^|[^\d.])(\d+),(\d+)(?![\d.])/g, '$1$2.$3');
 }
 
 function readAngle([part = '', sign, degrees, minutes = '0', seconds = '0']: string[]) {
