@@ -4,7 +4,8 @@ import { findChromium } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/serve.ts',
+  // `npm run e2e` serves a build of its own. Playwright run alone tests `dist/`.
+  globalSetup: process.env.E2E_APP_FOLDER ? undefined : './e2e/serve.ts',
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -50,19 +51,13 @@ export async function writeTrack(folder: string, track: Track, readAyah = readSo
 }
 
 /** Serves the folder to this computer alone, as a static host must: with ranges and CORS. */
-export function serveHostFolder(folder: string, port: number) {
+export async function serveHostFolder(folder: string, port: number) {
   const serveFile = sirv(folder, { dev: true });
   const server = createServer((request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Accept-Ranges', 'bytes');
     serveFile(request, response);
   });
-  return new Promise<{ address: string; close(): void }>((resolve, reject) => {
-    server.once('error', reject).listen(port, '127.0.0.1', () =>
-      resolve({
-        address: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-        close: () => server.close().closeAllConnections(),
-      }),
-    );
-  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }

@@ -5,6 +5,8 @@ import { CLIPS } from './clipList';
 import { joinSurah, mp3Of, type Frames } from './mp3';
 import { beepWav } from './wav';
 
+export const clipFileName = (key: string) => `${key.replace(':', '_')}.mp3`;
+
 /** The surahs whose every ayah is at hand, each joined for the reader. */
 function wholeSurahs(clips: Map<string, Frames>) {
   const ayahKeys = CLIPS.map(({ key }) => key).filter((key) => key.includes(':'));
@@ -23,7 +25,7 @@ export function writeClips(folder: string, clips: Map<string, Frames>) {
     return `require('./${name}')`;
   };
   const clipLines = [...clips].map(
-    ([key, frames]) => `  '${key}': ${bundle(`${key.replace(':', '_')}.mp3`, mp3Of(frames))},`,
+    ([key, frames]) => `  '${key}': ${bundle(clipFileName(key), mp3Of(frames))},`,
   );
   const surahLines = wholeSurahs(clips).map(
     ({ surah, mp3, timings }) =>
