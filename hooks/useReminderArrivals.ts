@@ -34,7 +34,9 @@ export function useReminderArrivals(reschedule: () => void): AdhanOffer | undefi
   }
 
   function ringInPage({ title, body, sound }: Notice) {
-    const playback = sound === 'silent' ? undefined : player.play(SOUND_CLIPS[sound]);
+    // Word of a blocked sound would take the reminder's place on the screen.
+    const playback =
+      sound === 'silent' ? undefined : player.play(SOUND_CLIPS[sound], { failsQuietly: true });
     const stop = { label: t('reminders.stop'), onPress: () => playback?.stop() };
     toast(`${title}\n${body}`, { action: sound === 'adhan' ? stop : undefined });
   }

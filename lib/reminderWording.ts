@@ -1,7 +1,7 @@
 import type { Translate } from '@/locales/translator';
 import type { Notice, SoundNames } from '@/src/core/application/reminders/notifier';
 import type { PlannedReminder } from '@/src/core/domain/reminders/plan';
-import { availableSounds } from '@/src/core/domain/reminders/reminder';
+import { availableSounds, type ReminderSound } from '@/src/core/domain/reminders/reminder';
 
 interface Wording {
   t: Translate;
@@ -25,6 +25,15 @@ export function noticeFor(reminder: PlannedReminder, { t, place, timeText }: Wor
         : t('reminders.notice.now', { prayer }),
     body: isLast ? `${t('reminders.notice.last')}\n${details}` : details,
   };
+}
+
+/** "10 minutes before · Beep" */
+export function summaryOf(minutesBefore: number, sound: ReminderSound, t: Translate) {
+  const timing =
+    minutesBefore > 0
+      ? t('reminders.timing.before', { count: minutesBefore })
+      : t('reminders.timing.atTime');
+  return `${timing} · ${t(`reminders.sound.${sound}`)}`;
 }
 
 export function soundNamesIn(t: Translate, hasAdhan: boolean): SoundNames {

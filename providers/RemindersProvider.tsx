@@ -77,9 +77,13 @@ function useReminderControls() {
     /** A choice outlives a lost permission, and is on again when the permission is back. */
     isOn: (prayer: PrayerName) => choices[prayer].enabled && !blocked,
 
-    setOn(prayer: PrayerName, enabled: boolean) {
-      if (!enabled || permission === 'granted') change(prayer, { enabled });
-      else void withPermission(() => change(prayer, { enabled }));
+    setOn(prayer: PrayerName, enabled: boolean, afterwards?: () => void) {
+      function apply() {
+        change(prayer, { enabled });
+        afterwards?.();
+      }
+      if (!enabled || permission === 'granted') apply();
+      else void withPermission(apply);
     },
 
     acceptDenial() {

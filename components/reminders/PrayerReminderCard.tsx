@@ -5,6 +5,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
+import { summaryOf } from '@/lib/reminderWording';
 import { useT } from '@/providers/LanguageProvider';
 import { useReminders } from '@/providers/RemindersProvider';
 import {
@@ -22,16 +23,12 @@ export function PrayerReminderCard({ prayer }: { prayer: PrayerName }) {
   const on = isOn(prayer);
   const heard = heardSound(choice, hasAdhan);
   const chosen = hasAdhan ? choice.sound : heard;
-  const timing =
-    choice.offsetMin > 0
-      ? t('reminders.timing.before', { count: choice.offsetMin })
-      : t('reminders.timing.atTime');
 
   return (
     <Card rows role="group" aria-label={name}>
       <Toggle
         title={name}
-        detail={on ? `${timing} · ${t(`reminders.sound.${heard}`)}` : t('reminders.timing.off')}
+        detail={on ? summaryOf(choice.offsetMin, heard, t) : t('reminders.timing.off')}
         value={on}
         onChange={(enabled) => setOn(prayer, enabled)}
       />

@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Txt } from '@/components/ui/Txt';
 import type { AdhanOffer } from '@/hooks/useReminderArrivals';
 import { useT } from '@/providers/LanguageProvider';
 import { useReminders } from '@/providers/RemindersProvider';
@@ -12,12 +15,16 @@ export function ReminderNotices() {
   const t = useT();
   const { notifier } = useServices();
   const { adhanOffer, anyChosen, showsDenial } = useReminders();
+  // A note that came with the first bell would move the others from under the finger.
+  const [chosenEarlier] = useState(anyChosen);
   return (
     <>
       {adhanOffer && <AdhanBanner offer={adhanOffer} />}
       <ReminderProblems />
-      {notifier.needsOpenPage && anyChosen && !showsDenial && (
-        <Banner message={t('reminders.openPageOnly')} />
+      {notifier.needsOpenPage && chosenEarlier && anyChosen && !showsDenial && (
+        <Txt variant="caption" tone="muted" className="text-center">
+          {t('reminders.openPageOnly')}
+        </Txt>
       )}
     </>
   );

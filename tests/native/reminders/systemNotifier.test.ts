@@ -1,6 +1,10 @@
+import { basename } from 'node:path';
+
 import { Linking } from 'react-native';
 
+import config from '@/app.config';
 import type { Notice } from '@/src/core/application/reminders/notifier';
+import { deviceServices } from '@/src/core/infrastructure/services';
 import { createSystemNotifier } from '@/src/core/infrastructure/reminders/systemNotifier';
 
 import { MODELS, newPhone } from './phone';
@@ -66,6 +70,19 @@ describe.each([...MODELS, ['Android 7', 'android', 24] as const])('%s', (_, os, 
     notifier.listen(listeners);
     expect(listeners.onOpen).toHaveBeenCalledTimes(2);
   });
+});
+
+test("the app's configuration has the sounds and rights that the adapter counts on", async () => {
+  const { phone, notifier, notice } = await setUp('ios');
+  const [, { sounds }] = config.plugins.find(([name]) => name === 'expo-notifications');
+  await notifier.schedule(notice('beep'));
+  if (deviceServices.clip('adhan_notification')) await notifier.schedule(notice('adhan'));
+  const used = [...phone.requests.values()].map(({ content }) => content.sound);
+  expect(sounds.map((path) => basename(path)).sort()).toEqual(used.sort());
+  expect(config.android.permissions.join()).toMatch(/SCHEDULE_EXACT_ALARM.*USE_EXACT_ALARM/);
+  expect(config.ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(
+    true,
+  );
 });
 
 describe('iOS', () => {

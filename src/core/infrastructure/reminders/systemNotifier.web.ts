@@ -30,8 +30,10 @@ export function createSystemNotifier(): Notifier {
   function show(notice: Notice) {
     listeners.forEach(({ onArrive }) => onArrive(notice));
     try {
-      const { id, title, body } = notice;
-      const notification = new Notification(title, { body, tag: id, silent: true });
+      const { id, title, body, sound } = notice;
+      // A page that has not been touched may not play sound, so the system's tone stands in.
+      const silent = sound === 'silent' || navigator.userActivation.hasBeenActive;
+      const notification = new Notification(title, { body, tag: id, silent });
       notification.onclose = () => shown.delete(id);
       notification.onclick = () => {
         window.focus();
