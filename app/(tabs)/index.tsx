@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { TodayScreen as default } from '@/components/today/TodayScreen';

@@ -17,7 +17,7 @@ export interface ChoiceProps<T> {
   label: string;
   options: readonly ChoiceOption<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 /** A list from which one is chosen. */

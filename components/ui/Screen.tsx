@@ -12,8 +12,9 @@ import { Txt } from './Txt';
 
 interface Props extends PropsWithChildren {
   title: string;
-  /** A tab has a large title, a page a back arrow, and a modal a cross. */
-  kind?: 'tab' | 'page' | 'modal';
+  subtitle?: string;
+  /** A tab or a first page has a large title, a page a back arrow, and a modal a cross. */
+  kind?: 'tab' | 'first' | 'page' | 'modal';
   onBack?(): void;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
@@ -25,6 +26,7 @@ interface Props extends PropsWithChildren {
 
 export function Screen({
   title,
+  subtitle,
   kind = 'page',
   onBack = goBack,
   actions,
@@ -34,31 +36,38 @@ export function Screen({
 }: Props) {
   const t = useT();
   const insets = useSafeAreaInsets();
-  const isTab = kind === 'tab';
+  const isRoot = kind === 'tab' || kind === 'first';
   return (
     <View
       className="flex-1 bg-page"
-      style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
+      style={{ paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom }}
     >
-      <View className={isTab ? '' : 'border-b border-line'}>
+      <View className={isRoot ? '' : 'border-b border-line'}>
         <View
-          className={`min-h-14 w-full max-w-page flex-row items-center gap-1 self-center py-1 pr-2 ${isTab ? 'pl-4 pt-3' : 'pl-2'}`}
+          className={`min-h-14 w-full max-w-page flex-row items-center gap-1 self-center py-1 pr-2 ${isRoot ? 'pl-4 pt-3' : 'pl-2'}`}
         >
-          {!isTab && (
+          {!isRoot && (
             <IconButton
               icon={kind === 'modal' ? 'x' : 'arrow-left'}
               label={t(kind === 'modal' ? 'common.close' : 'common.back')}
               onPress={() => onBack()}
             />
           )}
-          <Txt
-            role="heading"
-            aria-level={1}
-            variant={isTab ? 'title' : 'strong'}
-            className={`flex-1 ${isTab ? '' : 'text-center'}`}
-          >
-            {title}
-          </Txt>
+          <View className="flex-1">
+            <Txt
+              role="heading"
+              aria-level={1}
+              variant={isRoot ? 'title' : 'strong'}
+              className={isRoot ? '' : 'text-center'}
+            >
+              {title}
+            </Txt>
+            {subtitle ? (
+              <Txt variant="small" tone="muted" className={isRoot ? '' : 'text-center'}>
+                {subtitle}
+              </Txt>
+            ) : null}
+          </View>
           <View className="min-w-11 flex-row justify-end">{actions}</View>
         </View>
       </View>
