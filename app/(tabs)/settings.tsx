@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/navigation/DeadEnd';
+export { SettingsHome as default } from '@/components/settings/SettingsHome';

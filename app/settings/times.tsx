@@ -1,0 +1,1 @@
+export { TimesSettingsScreen as default } from '@/components/settings/TimesSettingsScreen';
