@@ -1,6 +1,7 @@
 import { addDays, type CivilDate, MINUTE } from '@/src/core/domain/calendar/civilDate';
 import { wallClock } from '@/src/core/domain/calendar/zones';
 import type { Calculation } from '@/src/core/domain/times/calculation';
+import { OTHER_ASR } from '@/src/core/domain/times/methods';
 import type { PrayerName } from '@/src/core/domain/times/names';
 import type { Site } from '@/src/core/domain/times/prayerDay';
 import { dayOf } from './timetable';
@@ -49,13 +50,13 @@ export function otherTimes(
   calculation: Calculation,
   now?: number,
 ): Record<OtherTimeName, OtherTime> & { nightOf: CivilDate } {
-  const { fajr, sunrise, otherAsr } = dayOf(date, site, calculation);
+  const { fajr, sunrise } = dayOf(date, site, calculation);
   const inProgress = now !== undefined && now < fajr.at && wallClock(now, site.zone).date === date;
   const nightOf = inProgress ? addDays(date, -1) : date;
   return {
     imsak: { at: fajr.at - IMSAK_BEFORE_FAJR, estimated: fajr.estimated },
     duha: { at: sunrise.at + DUHA_AFTER_SUNRISE, estimated: sunrise.estimated },
-    otherAsr,
+    otherAsr: dayOf(date, site, { ...calculation, asr: OTHER_ASR[calculation.asr] }).asr,
     ...nightAfter(nightOf, site, calculation),
     nightOf,
   };

@@ -8,12 +8,12 @@ import {
   RANGES,
 } from '../times/calculation';
 import { computeDay } from '../times/computeDay';
-import { METHOD_IDS } from '../times/methods';
+import { METHOD_IDS, OTHER_ASR } from '../times/methods';
 import type { TimeName } from '../times/names';
 import { POLAR_FROM } from '../times/polar';
 import type { Site } from '../times/prayerDay';
 import { sunAltitudeAt } from '../times/sunPath';
-import { clamp, type Sighting } from './fit';
+import { clamp, fitOf, type Sighting, sum } from './fit';
 
 /** A shallower Maghrib is sunset with a margin: no timetable in use has such an angle. */
 const LEAST_MAGHRIB_ANGLE = 3;
@@ -31,6 +31,14 @@ function underEachRule(settings: Calculation, site: Site): Calculation[] {
       })),
     ),
   );
+}
+
+/** The two Asrs lie much further apart than any margin, so the convention is settled first. */
+export function withNearerAsr(current: Calculation, sightings: Sighting[], site: Site) {
+  const asrs = sightings.filter(({ name }) => name === 'asr');
+  const distance = (settings: Calculation) => sum(fitOf(settings, asrs, site).gaps.map(Math.abs));
+  const other = { ...current, asr: OTHER_ASR[current.asr] };
+  return distance(other) < distance(current) ? other : current;
 }
 
 /** Every named method, and the user's own angles where those are in force. */

@@ -17,7 +17,12 @@ export interface HourOff {
 /** The first date whose times no method comes near as typed, though one does an hour away. */
 export function findHourOff(fits: Fit[], sightings: Sighting[]): HourOff | null {
   for (const date of new Set(sightings.map((sighting) => sighting.date))) {
-    const gapsByFit = fits.map(({ gaps }) => gaps.filter((_, i) => sightings[i]!.date === date));
+    const typed = sightings.filter((sighting) => sighting.date === date);
+    // An Asr that is an hour off passes for the other convention, so it counts only on its own.
+    const telling = typed.length > 1 ? typed.filter(({ name }) => name !== 'asr') : typed;
+    const gapsByFit = fits.map(({ gaps }) =>
+      gaps.filter((_, i) => telling.includes(sightings[i]!)),
+    );
     const comesWithin = (minutes: number, shift: number) =>
       gapsByFit.some((gaps) => gaps.every((gap) => Math.abs(gap - shift) <= minutes));
     if (comesWithin(RANGES.adjustment.max, 0)) continue;

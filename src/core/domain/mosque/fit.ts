@@ -3,7 +3,7 @@ import { type CivilDate, MINUTE } from '../calendar/civilDate';
 import { type Calculation, DEFAULT_CALCULATION, RANGES } from '../times/calculation';
 import { computeDay } from '../times/computeDay';
 import { perTime, type TimeName } from '../times/names';
-import type { Site } from '../times/prayerDay';
+import type { PrayerDay, Site } from '../times/prayerDay';
 
 /** One time of the mosque's timetable. */
 export interface Sighting {
@@ -24,22 +24,14 @@ export const largest = (values: number[]) => Math.max(0, ...values.map(Math.abs)
 export const clamp = (value: number, { min, max }: { min: number; max: number }) =>
   Math.min(max, Math.max(min, value));
 
-/** The fits of some settings under the Asr convention that they name, then under the other. */
-export function fitsOf(settings: Calculation, sightings: Sighting[], site: Site): Fit[] {
+export function fitOf(settings: Calculation, sightings: Sighting[], site: Site): Fit {
   const calculation = { ...settings, adjustments: DEFAULT_CALCULATION.adjustments };
-  const gaps: number[] = [];
-  const otherGaps: number[] = [];
-  let day;
-  for (const { date, name, at } of sightings) {
+  let day: PrayerDay | undefined;
+  const gaps = sightings.map(({ date, name, at }) => {
     if (day?.date !== date) day = computeDay(date, site, calculation);
-    gaps.push((at - day[name].at) / MINUTE);
-    otherGaps.push((at - day[name === 'asr' ? 'otherAsr' : name].at) / MINUTE);
-  }
-  const otherAsr = calculation.asr === 'hanafi' ? 'standard' : 'hanafi';
-  return [
-    { calculation, gaps },
-    { calculation: { ...calculation, asr: otherAsr }, gaps: otherGaps },
-  ];
+    return (at - day[name].at) / MINUTE;
+  });
+  return { calculation, gaps };
 }
 
 export interface AdjustedFit extends Fit {

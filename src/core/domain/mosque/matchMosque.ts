@@ -4,9 +4,9 @@ import { computeDay } from '../times/computeDay';
 import { type MethodId, METHODS } from '../times/methods';
 import { perTime, TIME_NAMES, type TimeName } from '../times/names';
 import type { Site } from '../times/prayerDay';
-import { customCandidates, methodCandidates } from './candidates';
+import { customCandidates, methodCandidates, withNearerAsr } from './candidates';
 import { findHourOff, type HourOff, looksLikeCongregation } from './doubts';
-import { adjusted, type AdjustedFit, type Fit, fitsOf, largest, type Sighting, sum } from './fit';
+import { adjusted, type AdjustedFit, type Fit, fitOf, largest, type Sighting, sum } from './fit';
 import { instantOfTyped, type TypedTime } from './typedTime';
 
 export const MOST_MOSQUE_DAYS = 12;
@@ -64,9 +64,7 @@ const COST = {
 /** What it costs to leave the user's settings, so that nothing changes without evidence. */
 function costOfChange(to: Calculation, from: Calculation, suggested?: MethodId): number {
   const method = to.method === suggested ? COST.suggestedMethod : COST.otherMethod;
-  const rules = (['asr', 'highLatRule', 'polarRule'] as const).filter(
-    (key) => to[key] !== from[key],
-  );
+  const rules = (['highLatRule', 'polarRule'] as const).filter((key) => to[key] !== from[key]);
   // Timetables with an interval use quarter hours; any other figure is more likely an angle.
   const interval = to.custom.ishaMinutes && (to.custom.ishaMinutes % 15 ? 1 : -1);
   return (
@@ -124,8 +122,9 @@ export function matchMosque(
 ): MatchResult {
   const sightings = sightingsOf(days, site, current);
   const fitAll = (candidates: Calculation[]) =>
-    candidates.flatMap((candidate) => fitsOf(candidate, sightings, site));
-  const methodFits = fitAll(methodCandidates(current, site));
+    candidates.map((candidate) => fitOf(candidate, sightings, site));
+  const base = withNearerAsr(current, sightings, site);
+  const methodFits = fitAll(methodCandidates(base, site));
 
   const hourOff = findHourOff(methodFits, sightings);
   if (hourOff) return { outcome: 'hourOff', ...hourOff };
@@ -164,7 +163,7 @@ export function matchMosque(
 
   const { fajr, maghrib, isha } = best.adjustments;
   if (largest(best.errors) > ROUNDING_ERROR || largest([fajr, maghrib, isha]) > LARGEST_MARGIN) {
-    best = bestAdjusted([best, ...fitAll(customCandidates(current, sightings, site))]);
+    best = bestAdjusted([best, ...fitAll(customCandidates(base, sightings, site))]);
   }
 
   const misfits = sightings.filter((_, i) => Math.abs(best.gaps[i]!) > RANGES.adjustment.max);

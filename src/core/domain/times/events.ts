@@ -1,16 +1,16 @@
 // The event, or the estimate, behind Fajr, Asr, Maghrib and Isha.
-import { type CivilDate, MINUTE, SECOND } from '../calendar/civilDate';
+import { type CivilDate, HOUR, MINUTE, SECOND } from '../calendar/civilDate';
 import type { Calculation, HighLatRule } from './calculation';
 import type { AsrConvention, Method } from './methods';
 import type { Basis, Counted, Shared } from './prayerDay';
 import { seasonalMinutes, SEVENTH_FROM } from './seasonal';
 import {
+  carefulCrossing,
   crossing,
   EVENING,
   instantOf,
   MORNING,
   type Side,
-  sinAltitude,
   sinBelow,
   type Sky,
 } from './sky';
@@ -27,9 +27,14 @@ export interface Daylight {
   sunset: number;
 }
 
+const { abs, sqrt } = Math;
+
 const ASR_CLEARANCE = 10 * MINUTE;
 /** Enough for Maghrib to stay before Isha once both are rounded. */
 const MAGHRIB_CLEARANCE = 2 * MINUTE;
+
+/** No night reaches its middle this soon after noon, however uneven it is. */
+const SAFELY_EVENING = 9 * HOUR;
 
 const NIGHT_SHARES: Record<HighLatRule, (angle: number) => number> = {
   middleOfNight: () => 1 / 2,
@@ -51,15 +56,15 @@ function shared(from: number, side: Side, span: number, share: number): Shared {
 function intoNight({ sky, horizon, sunrise, sunset }: Daylight, side: Side, share: number): Shared {
   const edge = side === MORNING ? sunrise : sunset;
   // Beside a day without sun, the night runs to that day's noon.
-  const farEdge = crossing(sky, horizon, -side as Side, side) ?? instantOf(sky, side * TURN);
-  return shared(edge, side, Math.abs(farEdge - edge), share);
+  const farEdge = carefulCrossing(sky, horizon, -side as Side, side) ?? instantOf(sky, side * TURN);
+  return shared(edge, side, abs(farEdge - edge), share);
 }
 
 function seasonalTwilight(day: Daylight, side: Side, angle: number): Basis {
   const { sky } = day;
   const edge = side === MORNING ? day.sunrise : day.sunset;
   const seasonal = counted(edge, side, seasonalMinutes(day.date, sky.lat, side) * MINUTE);
-  if (Math.abs(sky.lat) > SEVENTH_FROM) {
+  if (abs(sky.lat) > SEVENTH_FROM) {
     const seventh = intoNight(day, side, 1 / 7);
     if (side * seventh.instant < side * seasonal.instant) {
       return { kind: 'seasonalSeventh', ...seventh };
@@ -93,26 +98,23 @@ export function twilight(
 
 function shadow(day: Daylight, heights: 1 | 2, noonShadow: number): Basis | null {
   const length = heights + noonShadow;
-  const instant = crossing(day.sky, 1 / Math.sqrt(1 + length * length), EVENING);
+  const instant = crossing(day.sky, 1 / sqrt(1 + length * length), EVENING);
   if (instant === null) return null;
   const clear = instant >= day.noon + ASR_CLEARANCE && instant <= day.sunset - ASR_CLEARANCE;
   return clear ? { kind: 'shadow', instant, heights, noonShadow } : null;
 }
 
-const lowSun = ({ noon, sunset }: Daylight, share: number): Basis => ({
-  kind: 'lowSun',
-  ...shared(noon, EVENING, sunset - noon, share),
-});
-
-/** Asr by both conventions. They are estimated together, or the Hanafi one could come first. */
-export function afternoon(day: Daylight): Record<AsrConvention, Basis> {
-  const high = sinAltitude(day.sky, 0);
-  const noonShadow = Math.sqrt(Math.max(0, 1 - high * high)) / high;
+export function afternoon(day: Daylight, convention: AsrConvention): Basis {
+  const { noon, sunset } = day;
+  const hanafi = convention === 'hanafi';
+  const high = day.sky.lift + day.sky.swing;
+  const noonShadow = sqrt(abs(1 - high * high)) / high;
+  // Where the standard Asr is estimated the Hanafi one is too, or it could come first.
   const standard = high > 0 && shadow(day, 1, noonShadow);
-  const hanafi = standard && shadow(day, 2, noonShadow);
-  return standard && hanafi
-    ? { standard, hanafi }
-    : { standard: lowSun(day, 1 / 2), hanafi: lowSun(day, 2 / 3) };
+  const chosen = standard && (hanafi ? shadow(day, 2, noonShadow) : standard);
+  return (
+    chosen || { kind: 'lowSun', ...shared(noon, EVENING, sunset - noon, hanafi ? 2 / 3 : 1 / 2) }
+  );
 }
 
 /** A Maghrib that has an angle. `isha` is null where Isha counts from this Maghrib. */
@@ -133,7 +135,9 @@ export function afterMaghrib(
   ramadan: boolean,
 ): Basis {
   const instant = maghrib + minutes * MINUTE;
-  const middle = intoNight(day, EVENING, 1 / 2);
-  if (instant > middle.instant) return { kind: 'halfNight', minutes, ...middle };
+  if (instant - day.noon > SAFELY_EVENING) {
+    const middle = intoNight(day, EVENING, 1 / 2);
+    if (instant > middle.instant) return { kind: 'halfNight', minutes, ...middle };
+  }
   return { kind: 'interval', instant, from: maghrib, seconds: minutes * 60, ramadan };
 }

@@ -1,7 +1,9 @@
-import type { TimeName } from './names';
+import { perTime, type TimeName } from './names';
 
 export const ASR_CONVENTIONS = ['standard', 'hanafi'] as const;
 export type AsrConvention = (typeof ASR_CONVENTIONS)[number];
+
+export const OTHER_ASR = { standard: 'hanafi', hanafi: 'standard' } as const;
 
 export interface Method {
   /** 'national' methods are measured against an official table; 'unchecked' ones are not. */
@@ -17,7 +19,7 @@ export interface Method {
   /** Fajr and Isha follow the Moonsighting Committee's seasons, with the angles as their bounds. */
   seasonal?: boolean;
   /** The authority's own minutes on top of each event. */
-  margins: Partial<Record<TimeName, number>>;
+  margins: Record<TimeName, number>;
   /** 'safe' rounds prayers up and sunrise down. */
   rounding: 'safe' | 'nearest' | 'up';
   /** Degrees by which a height in metres lowers the horizon of sunrise and sunset. */
@@ -26,11 +28,27 @@ export interface Method {
   countries?: string[];
 }
 
-type Figures = Omit<Method, 'group' | 'margins' | 'rounding'> & Partial<Method>;
+type Figures = Omit<Method, 'group' | 'margins' | 'rounding'> & {
+  margins?: Partial<Method['margins']>;
+  rounding?: Method['rounding'];
+};
 
+// Every row gets every field in one order, since objects of one shape are read much faster.
 const inGroup =
   (group: Method['group']) =>
-  (figures: Figures): Method => ({ group, margins: { dhuhr: 1 }, rounding: 'safe', ...figures });
+  ({ margins = { dhuhr: 1 }, rounding = 'safe', ...figures }: Figures): Method => ({
+    group,
+    fajrAngle: figures.fajrAngle,
+    ishaAngle: figures.ishaAngle,
+    ishaMinutes: figures.ishaMinutes,
+    ramadanIshaMinutes: figures.ramadanIshaMinutes,
+    maghribAngle: figures.maghribAngle,
+    seasonal: figures.seasonal,
+    margins: perTime((name) => margins[name] ?? 0),
+    rounding,
+    horizonDrop: figures.horizonDrop,
+    countries: figures.countries,
+  });
 const classic = inGroup('classic');
 const national = inGroup('national');
 const unchecked = inGroup('unchecked');

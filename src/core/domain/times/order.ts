@@ -1,22 +1,12 @@
-// Keeps the times of consecutive days in order. Both steps change the times that they are given.
+// Keeps times in order. Both steps change the times that they are given: those of consecutive days
+// in one list, `perDay` of them from each Fajr to its Isha.
 import { MINUTE } from '../calendar/civilDate';
-import type { AsrConvention } from './methods';
-import type { PrayerDay, PrayerTime } from './prayerDay';
-
-const TIMES_A_DAY = 7;
-
-/** A day's times in order. Both Asrs take part, so that choosing one moves no other time. */
-export const inSequence = (day: PrayerDay, asr: AsrConvention): PrayerTime[] =>
-  asr === 'hanafi'
-    ? [day.fajr, day.sunrise, day.dhuhr, day.otherAsr, day.asr, day.maghrib, day.isha]
-    : [day.fajr, day.sunrise, day.dhuhr, day.asr, day.otherAsr, day.maghrib, day.isha];
+import type { PrayerTime } from './prayerDay';
 
 /** The whole minutes by which a time can near the next. Only Isha may meet it, the next Fajr. */
-function roomAfter(times: PrayerTime[], index: number): number {
-  const next = times[index + 1];
-  const time = times[index];
-  if (!next || !time) return Infinity;
-  return (next.at - time.at) / MINUTE - ((index + 1) % TIMES_A_DAY === 0 ? 0 : 1);
+function roomAfter(times: PrayerTime[], perDay: number, index: number): number {
+  if (index < 0 || index + 1 >= times.length) return Infinity;
+  return (times[index + 1]!.at - times[index]!.at) / MINUTE - ((index + 1) % perDay ? 1 : 0);
 }
 
 function move(time: PrayerTime, minutes: number) {
@@ -25,9 +15,9 @@ function move(time: PrayerTime, minutes: number) {
 }
 
 /** Holds back a time that margins, rounding or a polar rule would carry past the next. */
-export function holdInOrder(times: PrayerTime[]) {
+export function holdInOrder(times: PrayerTime[], perDay: number) {
   for (let index = times.length - 2; index >= 0; index--) {
-    const room = roomAfter(times, index);
+    const room = roomAfter(times, perDay, index);
     if (room >= 0) continue;
     const time = times[index]!;
     time.heldMinutes = room;
@@ -40,17 +30,18 @@ export function holdInOrder(times: PrayerTime[]) {
  * Gives each time as much of its adjustment as the order allows. Delays go first, so where two
  * adjustments compete, the one that would bring a prayer early gives way.
  */
-export function applyAdjustments(times: PrayerTime[]) {
+export function applyAdjustments(times: PrayerTime[], perDay: number) {
   for (let index = times.length - 1; index >= 0; index--) {
     const time = times[index]!;
     if (time.adjustmentAsked <= 0) continue;
-    time.adjustmentApplied = Math.min(time.adjustmentAsked, roomAfter(times, index));
+    time.adjustmentApplied = Math.min(time.adjustmentAsked, roomAfter(times, perDay, index));
     move(time, time.adjustmentApplied);
   }
   for (let index = 0; index < times.length; index++) {
     const time = times[index]!;
     if (time.adjustmentAsked >= 0) continue;
-    time.adjustmentApplied = Math.max(time.adjustmentAsked, 0 - roomAfter(times, index - 1));
+    const room = roomAfter(times, perDay, index - 1);
+    time.adjustmentApplied = room && Math.max(time.adjustmentAsked, -room);
     move(time, time.adjustmentApplied);
   }
 }

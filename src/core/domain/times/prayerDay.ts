@@ -81,8 +81,6 @@ export interface PrayerTime {
 
 export interface PrayerDay extends Record<TimeName, PrayerTime> {
   date: CivilDate;
-  /** Asr by the convention that is not chosen. */
-  otherAsr: PrayerTime;
   /** Without margin or rounding. */
   sunset: number;
   /** Set on a polar day, when every basis but Dhuhr's comes from the stand-in. */

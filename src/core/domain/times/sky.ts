@@ -8,6 +8,9 @@ export interface Sky {
   lat: number;
   sinLat: number;
   cosLat: number;
+  /** At noon's declination, sin(altitude) is `lift + swing × cos(hour angle)`. */
+  lift: number;
+  swing: number;
 }
 
 /** Before noon or after it. */
@@ -16,15 +19,16 @@ export const MORNING = -1;
 export const EVENING = 1;
 
 const { abs, acos, cos, round, sin, sqrt, PI } = Math;
-/** About 0.03 s of hour angle. */
-const PRECISION = 2e-6;
+/** About 0.15 s of hour angle. */
+const PRECISION = 1e-5;
+/** The error left after a correction is about its square, so this leaves a tenth of a second. */
+const SMALL_STEP = 0.004;
 
-export const skyAt = (sun: SunDay, lat: number): Sky => ({
-  sun,
-  lat,
-  sinLat: sin(lat * RADIAN),
-  cosLat: cos(lat * RADIAN),
-});
+export function skyAt(sun: SunDay, lat: number): Sky {
+  const sinLat = sin(lat * RADIAN);
+  const cosLat = sqrt(1 - sinLat * sinLat);
+  return { sun, lat, sinLat, cosLat, lift: sinLat * sun.sine, swing: cosLat * sun.cosine };
+}
 
 /** The meridian's mean noon that lies nearest to 12:00 on the place's own clocks. */
 export function meanNoonOf(date: CivilDate, { lon, zone }: Site): number {
@@ -43,26 +47,32 @@ export function sinAltitude(sky: Sky, hourAngle: number): number {
   return sky.sinLat * sine + sky.cosLat * sqrt(1 - sine * sine) * cos(hourAngle);
 }
 
-/**
- * The instant at which the sun passes an altitude, given by its sine, or null if it does not.
- * `days` picks the day before (−1) or after (1).
- */
-export function crossing(sky: Sky, target: number, side: Side, days = 0): number | null {
-  const { sun, sinLat, cosLat } = sky;
+/** The instant at which the sun passes an altitude, given by its sine, or null if it does not. */
+export function crossing(sky: Sky, target: number, side: Side): number | null {
+  const { sun, swing } = sky;
+  const cosine = (target - sky.lift) / swing;
+  const rough = side * acos(cosine);
+  // One correction for the declination's drift since noon is enough, unless it is a large one.
+  const drift = rough * (sun.slope + rough * sun.bend);
+  const fine = side * acos(cosine + drift * (cosine * sun.stretch - sky.sinLat / swing));
+  const step = fine - rough;
+  if (step < SMALL_STEP && step > -SMALL_STEP) {
+    return round((sun.noon + fine * sun.msPerRadian) / SECOND) * SECOND;
+  }
+  return carefulCrossing(sky, target, side, 0);
+}
+
+/** `crossing` by iteration, which also serves the day before (`days` −1) and the day after (1). */
+export function carefulCrossing(sky: Sky, target: number, side: Side, days: number): number | null {
   const transit = days * TURN;
   let hourAngle = transit;
-  let lastStep = 0;
-  // Each pass takes the declination at the last answer. Two are nearly always enough.
-  for (let pass = 0; pass < 4; pass++) {
-    const sine = sinDeclination(sun, hourAngle);
-    const cosine = (target - sinLat * sine) / (cosLat * sqrt(1 - sine * sine));
-    if (!(cosine > -1 && cosine < 1)) break;
+  for (let pass = 0; pass < 6; pass++) {
+    const sine = sinDeclination(sky.sun, hourAngle);
+    const cosine = (target - sky.sinLat * sine) / (sky.cosLat * sqrt(1 - sine * sine));
+    if (!(abs(cosine) < 1)) break;
     const next = transit + side * acos(cosine);
-    const step = abs(next - hourAngle);
-    // The steps shrink by a steady factor, so this is the size of the one still to come.
-    if (step * step < PRECISION * lastStep) return instantOf(sky, next);
+    if (abs(next - hourAngle) < PRECISION) return instantOf(sky, next);
     hourAngle = next;
-    lastStep = step;
   }
   return grazingCrossing(sky, target, transit, transit + side * PI);
 }

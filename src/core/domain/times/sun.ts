@@ -13,15 +13,22 @@ export interface SunDay {
   sine: number;
   slope: number;
   bend: number;
+  /** cos(declination) at noon, and the share of it that is lost as `sine` grows by 1. */
+  cosine: number;
+  stretch: number;
 }
 
 const J2000 = Date.UTC(2000, 0, 1, 12);
+const CENTURY = 36525;
 const ARCSECOND = RADIAN / 3600;
 /** Terrestrial time's lead on UTC. An error of 10 s in it moves an event by about 0.03 s. */
 const DELTA_T_DAYS = (69.2 * SECOND) / DAY;
 const MEAN_MOTION = 0.98564736 * RADIAN;
+const SIDEREAL_RATE = TURN + MEAN_MOTION;
+const SIDEREAL_AT_J2000 = 280.46061837 * RADIAN;
+const ABERRATION = -20.49 * ARCSECOND;
 
-const { sin, cos } = Math;
+const { atan2, cos, round, sin, sqrt } = Math;
 
 /** The pull of the Moon, Venus, Jupiter and Mars on the Earth's longitude: VSOP87's main terms. */
 function perturbation(millennia: number): number {
@@ -47,43 +54,49 @@ function perturbation(millennia: number): number {
  */
 export function sunAround(meanNoon: number): SunDay {
   const days = (meanNoon - J2000) / DAY;
-  const centuries = (days + DELTA_T_DAYS) / 36525;
+  const centuries = (days + DELTA_T_DAYS) / CENTURY;
 
   const meanLongitude = (280.46646 + centuries * (36000.76983 + centuries * 0.0003032)) * RADIAN;
-  const anomaly = (357.52911 + centuries * (35999.05029 - centuries * 0.0001537)) * RADIAN;
+  const anomaly = (357.52911 + centuries * 35999.05029) * RADIAN;
   const sinM = sin(anomaly);
   const cosM = cos(anomaly);
-  const first = (1.914602 - 0.004817 * centuries) * RADIAN;
-  const second = (0.019993 - 0.000101 * centuries) * RADIAN;
-  const centre = sinM * (first + 2 * second * cosM + 0.000289 * RADIAN * (3 - 4 * sinM * sinM));
+  // The equation of the centre, in radians, as a polynomial in cos M.
+  const main = 0.03341105 - 0.00008407 * centuries;
+  const centre = sinM * (main + cosM * (0.000697 + cosM * 0.0000202));
 
   const node = (125.04452 - 1934.136261 * centuries) * RADIAN;
-  const nutation = (-17.2 * sin(node) - 1.32 * sin(2 * meanLongitude)) * ARCSECOND;
-  const aberration = (-20.49 - 0.34 * cosM) * ARCSECOND;
-  const longitude = meanLongitude + centre + perturbation(centuries / 10) + nutation + aberration;
+  const halfYear = 2 * meanLongitude;
+  const nutation = (-17.2 * sin(node) - 1.32 * sin(halfYear)) * ARCSECOND;
+  const longitude = meanLongitude + centre + perturbation(centuries / 10) + nutation + ABERRATION;
   const tilt =
-    (84381.448 - 46.815 * centuries + 9.2 * cos(node) + 0.57 * cos(2 * meanLongitude)) * ARCSECOND;
+    (84381.448 - 46.815 * centuries + 9.2 * cos(node) + 0.57 * cos(halfYear)) * ARCSECOND;
 
   const sinTilt = sin(tilt);
   const cosTilt = cos(tilt);
   const sinL = sin(longitude);
   const cosL = cos(longitude);
-  const speed = MEAN_MOTION * (1 + first * cosM + 2 * second * (1 - 2 * sinM * sinM));
-  const speedUp = -MEAN_MOTION * MEAN_MOTION * first * sinM;
   const sine = sinTilt * sinL;
-  const sinePerDay = sinTilt * cosL * speed;
+  const cosineSquared = 1 - sine * sine;
+  // Radians of longitude a day, then the same for each radian of hour angle.
+  const speed = MEAN_MOTION * (0.9993 + cosM * (main + cosM * 0.0014));
+  const radiansPerDay = SIDEREAL_RATE - (speed * cosTilt) / cosineSquared;
+  const pace = speed / radiansPerDay;
+  const slope = sinTilt * cosL * pace;
 
-  const sidereal = 280.46061837 * RADIAN + MEAN_MOTION * days + nutation * cosTilt;
-  const ahead = sidereal - Math.atan2(cosTilt * sinL, cosL);
-  const radiansPerDay = TURN + MEAN_MOTION - (speed * cosTilt) / (1 - sine * sine);
-  const daysToTransit = (TURN * Math.round(ahead / TURN) - ahead) / radiansPerDay;
+  const sidereal = SIDEREAL_AT_J2000 + MEAN_MOTION * days + nutation * cosTilt;
+  const ahead = sidereal - atan2(cosTilt * sinL, cosL);
+  const toTransit = TURN * round(ahead / TURN) - ahead;
+  const msPerRadian = DAY / radiansPerDay;
+  const noonSine = sine + slope * toTransit;
 
   return {
-    noon: meanNoon + daysToTransit * DAY,
-    msPerRadian: DAY / radiansPerDay,
-    sine: sine + sinePerDay * daysToTransit,
-    slope: sinePerDay / radiansPerDay,
-    bend: (sinTilt * cosL * speedUp - sine * speed * speed) / (2 * radiansPerDay * radiansPerDay),
+    noon: meanNoon + toTransit * msPerRadian,
+    msPerRadian,
+    sine: noonSine,
+    slope,
+    bend: -0.5 * pace * (sine * pace + slope * main * sinM),
+    cosine: sqrt(1 - noonSine * noonSine),
+    stretch: sine / cosineSquared,
   };
 }
 
