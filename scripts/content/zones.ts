@@ -11,7 +11,7 @@ const FROM = Date.UTC(1999, 11, 1);
 const UNTIL = Date.UTC(2077, 1, 1);
 const FIRST_STEP_CODE = 'A'.charCodeAt(0);
 
-/** `first offset|steps|letters`: each letter picks a step, `minutes since the last:new offset`. */
+/** `first offset;steps;letters`: each letter picks a step, `minutes since the last:new offset`. */
 function packRules({ offsets, untils }: moment.UnpackedZone): string {
   const first = untils.findIndex((until) => until > FROM);
   const steps: string[] = [];
@@ -24,26 +24,26 @@ function packRules({ offsets, untils }: moment.UnpackedZone): string {
     letters += String.fromCharCode(FIRST_STEP_CODE + steps.indexOf(step));
     last = untils[i]!;
   }
-  return `${-offsets[first]!}|${steps.join(' ')}|${letters}`;
+  return `${-offsets[first]!};${steps.join(' ')};${letters}`;
+}
+
+/** Names with the same history, as lists of one zone's spellings with its current name first. */
+function zonesAmong(names: string[]): string[][] {
+  // Oslo shares Berlin's rules but is a country's own zone, so it keeps its name.
+  const [first = names[0]!, ...others] = names.filter((name) => name in meta.zones);
+  const older = names.filter((name) => name !== first && !others.includes(name));
+  return [[first, ...older], ...others.map((name) => [name])];
 }
 
 export const job: ContentJob = {
   build(folder) {
-    const rulesOf = new Map(
-      packed.zones.map(moment.tz.unpack).map((zone) => [zone.name, packRules(zone)]),
-    );
-    // Each entry is a zone's name, then its other spellings.
-    const spellings = new Map([...rulesOf.keys()].map((name) => [name, [name]]));
-    for (const link of packed.links) {
-      const [target, name] = link.split('|') as [string, string];
-      // Oslo shares Berlin's rules but is a country's own zone, so it keeps its name.
-      if (name in meta.zones) {
-        rulesOf.set(name, rulesOf.get(target)!);
-        spellings.set(name, [name]);
-      } else spellings.get(target)!.push(name);
-    }
+    const links = packed.links.map((link) => link.split('|') as [string, string]);
     const rules: Record<string, string[]> = {};
-    for (const [name, rule] of rulesOf) (rules[rule] ??= []).push(spellings.get(name)!.join('='));
+    for (const zone of packed.zones.map(moment.tz.unpack)) {
+      const linked = links.filter(([target]) => target === zone.name).map(([, name]) => name);
+      const zones = zonesAmong([zone.name, ...linked]).map((spellings) => spellings.join('='));
+      (rules[packRules(zone)] ??= []).push(...zones);
+    }
     writeFileSync(join(folder, 'rules.json'), JSON.stringify(rules));
   },
 };

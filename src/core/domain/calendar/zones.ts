@@ -18,7 +18,7 @@ const FIRST_STEP_CODE = 'A'.charCodeAt(0);
 
 /** Reads the format that `scripts/content/zones.ts` writes. */
 function unpack(name: string, packed: string): Zone {
-  const [firstOffset, stepList, letters] = packed.split('|') as [string, string, string];
+  const [firstOffset, stepList, letters] = packed.split(';') as [string, string, string];
   const steps = stepList.split(' ').map((step) => step.split(':') as [string, string]);
   const offsets = [Number(firstOffset)];
   const changes: number[] = [];

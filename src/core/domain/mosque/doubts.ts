@@ -2,12 +2,16 @@
 import { type CivilDate, MINUTE } from '../calendar/civilDate';
 import { RANGES } from '../times/calculation';
 import type { TimeName } from '../times/names';
-import { type Fit, largest, type Sighting } from './fit';
+import type { Fit, Sighting } from './fit';
 
 /** How near, in minutes, some method must come once the hour is taken off. */
 const NEAR_AN_HOUR = 15;
 /** No authority's margin is this many minutes. */
 const LATE = 10;
+
+/** Maghrib is prayed at once, so it stays on odd minutes even in a congregation's timetable. */
+const isSetByMosque = ({ name }: Sighting) => name !== 'sunrise' && name !== 'maghrib';
+const isRound = ({ at }: Sighting) => at % (5 * MINUTE) === 0;
 
 export interface HourOff {
   date: CivilDate;
@@ -18,6 +22,8 @@ export interface HourOff {
 export function findHourOff(fits: Fit[], sightings: Sighting[]): HourOff | null {
   for (const date of new Set(sightings.map((sighting) => sighting.date))) {
     const typed = sightings.filter((sighting) => sighting.date === date);
+    // Congregations are often an hour after the start too.
+    if (typed.every((time) => isSetByMosque(time) && isRound(time))) continue;
     // An Asr that is an hour off passes for the other convention, so it counts only on its own.
     const telling = typed.length > 1 ? typed.filter(({ name }) => name !== 'asr') : typed;
     const gapsByFit = fits.map(({ gaps }) =>
@@ -44,11 +50,6 @@ export function looksLikeCongregation({ gaps }: Fit, sightings: Sighting[]): boo
   };
   if (allLate('dhuhr') && !allLate('sunrise')) return true;
 
-  // Maghrib is prayed at once, so it stays on odd minutes.
-  const set = typed.filter(({ name }) => name !== 'sunrise' && name !== 'maghrib');
-  return (
-    set.length >= 2 &&
-    set.every(({ at }) => at % (5 * MINUTE) === 0) &&
-    largest(set.map(({ gap }) => Math.max(0, gap))) >= LATE
-  );
+  const set = typed.filter(isSetByMosque);
+  return set.length >= 2 && set.every(isRound) && set.some(({ gap }) => gap >= LATE);
 }

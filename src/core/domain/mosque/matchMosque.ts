@@ -51,7 +51,8 @@ const LARGEST_MARGIN = 5;
 // Fits are ranked in minutes of adjustment. These say how many such minutes each thing is worth.
 const COST = {
   minuteLeft: 4,
-  untypedMinuteMoved: 0.02,
+  outOfRange: 1000,
+  untypedMinuteMoved: 0.3,
   otherMethod: 1.2,
   suggestedMethod: 0.4,
   uncheckedMethod: 0.2,
@@ -130,7 +131,10 @@ export function matchMosque(
   if (hourOff) return { outcome: 'hourOff', ...hourOff };
 
   const untyped = TIME_NAMES.filter((name) => sightings.every((one) => one.name !== name));
-  const untypedTimes = computeDay(days[0]!.date, site, current);
+  const untypedTimes = computeDay(days[0]!.date, site, {
+    ...current,
+    adjustments: perTime(() => 0),
+  });
   const untypedMoves = ({ calculation }: Fit) => {
     if (!untyped.length) return 0;
     const day = computeDay(untypedTimes.date, site, calculation);
@@ -138,6 +142,7 @@ export function matchMosque(
   };
   const costOf = (fit: Fit, minutes: number) =>
     minutes +
+    (largest(fit.gaps) > RANGES.adjustment.max ? COST.outOfRange : 0) +
     costOfChange(fit.calculation, current, suggested) +
     untypedMoves(fit) * COST.untypedMinuteMoved;
   const perDay = (minutes: number[]) => sum(minutes.map(Math.abs)) / days.length;

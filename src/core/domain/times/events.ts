@@ -30,6 +30,8 @@ export interface Daylight {
 const { abs, sqrt } = Math;
 
 const ASR_CLEARANCE = 10 * MINUTE;
+/** The sine of a quarter degree. Near a pole, a lower sun gives both Asrs in the same minute. */
+const LOWEST_NOON = 0.0044;
 /** Enough for Maghrib to stay before Isha once both are rounded. */
 const MAGHRIB_CLEARANCE = 2 * MINUTE;
 
@@ -110,7 +112,7 @@ export function afternoon(day: Daylight, convention: AsrConvention): Basis {
   const high = day.sky.lift + day.sky.swing;
   const noonShadow = sqrt(abs(1 - high * high)) / high;
   // Where the standard Asr is estimated the Hanafi one is too, or it could come first.
-  const standard = high > 0 && shadow(day, 1, noonShadow);
+  const standard = high > LOWEST_NOON && shadow(day, 1, noonShadow);
   const chosen = standard && (hanafi ? shadow(day, 2, noonShadow) : standard);
   return (
     chosen || { kind: 'lowSun', ...shared(noon, EVENING, sunset - noon, hanafi ? 2 / 3 : 1 / 2) }

@@ -6,25 +6,27 @@ import { RADIAN, sinDeclination, sunAround, type SunDay } from './sun';
 
 /** No day or night is under two hours nearer to the equator, even from the highest mountain. */
 export const POLAR_FROM = 60;
-const COS_ONE_HOUR = Math.cos(15 * RADIAN);
+const ONE_HOUR = 15 * RADIAN;
 /** The most that `lastOrdinaryLatitude` moves from one day to the next, in degrees. */
 const DAILY_SHIFT = 0.42;
 const HALF_YEAR = 183;
 
-/** The latitude at which the sun stands at an altitude an hour from noon. Both are sines. */
-function latitudeOfTwoHours(declination: number, altitude: number): number {
-  const across = Math.sqrt(1 - declination * declination) * COS_ONE_HOUR;
+/** The latitude at which the sun has an altitude at an hour angle. The first two are sines. */
+function latitudeWhere(declination: number, altitude: number, hourAngle: number): number {
+  const across = Math.sqrt(1 - declination * declination) * Math.cos(hourAngle);
   const reach = Math.hypot(declination, across);
   return (Math.atan2(declination, across) + Math.acos(altitude / reach)) / RADIAN;
 }
 
 /** How far towards a pole (1 north, −1 south) the day and both nights beside it last two hours. */
 function lastOrdinaryLatitude(sun: SunDay, pole: number, horizon: number): number {
-  // A night is the day of the point opposite the sun.
   return Math.min(
-    latitudeOfTwoHours(pole * sun.sine, horizon),
-    latitudeOfTwoHours(-pole * sinDeclination(sun, -Math.PI), -horizon),
-    latitudeOfTwoHours(-pole * sinDeclination(sun, Math.PI), -horizon),
+    latitudeWhere(pole * sun.sine, horizon, ONE_HOUR),
+    // A night is the day of the point opposite the sun.
+    latitudeWhere(-pole * sinDeclination(sun, -Math.PI), -horizon, ONE_HOUR),
+    latitudeWhere(-pole * sinDeclination(sun, Math.PI), -horizon, ONE_HOUR),
+    // Within a degree of a pole, two hours of day can lie almost wholly on one side of noon.
+    latitudeWhere(pole * sun.sine - Math.abs(sun.slope) * (ONE_HOUR / 2), horizon, ONE_HOUR / 2),
   );
 }
 
