@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -6,51 +5,74 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
+import { useRecord } from '@/hooks/useRecord';
 import { useVerseBookmark } from '@/hooks/useVerseBookmark';
 import { useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { keepBookmark } from '@/src/core/application/quran/bookmarkShelves';
-import { NOTE_LIMIT, noteLength, noteProblem } from '@/src/core/domain/quran/note';
-import { verseTitle, type VerseAddress } from '@/src/core/domain/quran/verses';
+import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
+import {
+  NOTE_CODE_UNIT_LIMIT,
+  NOTE_LIMIT,
+  noteLength,
+  noteProblem,
+} from '@/src/core/domain/quran/note';
+import { sameVerse, verseTitle, type VerseAddress } from '@/src/core/domain/quran/verses';
 
 type Stage = 'editing' | 'asking' | 'discarding' | 'closing';
 
-export function NoteEditor({ verse, onDone }: { verse: VerseAddress; onDone(): void }) {
+// Past what can be saved, so that text is refused with a message before any is cut.
+const LONGEST_DRAFT = NOTE_CODE_UNIT_LIMIT + 1000;
+
+export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): void }) {
   const t = useT();
   const toast = useToast();
   const store = useStore();
   const { clock, newBookmarkId } = useServices();
   const savedNote = useVerseBookmark(verse)?.note ?? '';
-  const [note, setNote] = useState(savedNote);
+  const [drafts, setDrafts] = useRecord(noteDraftsRecord);
+  const [note, setNote] = useState(
+    drafts.find((draft) => sameVerse(draft, verse))?.note ?? savedNote,
+  );
   const [stage, setStage] = useState<Stage>('editing');
   const problem = noteProblem(note);
   const changed = note.trim() !== savedNote;
 
-  // A browser's back button leaves the screen without closing the sheet first.
-  usePreventRemove(changed, () => setStage('asking'));
+  const { surah, ayah } = verse;
+  const otherDrafts = drafts.filter((draft) => !sameVerse(draft, verse));
+
+  function type(text: string) {
+    setNote(text);
+    setDrafts([...otherDrafts, { surah, ayah, note: text }]);
+  }
+
+  function close() {
+    setDrafts(otherDrafts);
+    setStage('closing');
+  }
 
   function save() {
-    const { surah, ayah } = verse;
     keepBookmark(store, { id: newBookmarkId(), surah, ayah, note, createdAt: clock.now() });
     toast(t('quran.note.saved'));
-    setStage('closing');
+    close();
   }
 
   return (
     <Sheet
       open={stage !== 'closing'}
       title={verseTitle(verse)}
-      onClose={() => setStage(changed ? 'asking' : 'closing')}
-      onClosed={onDone}
+      onClose={() => (changed ? setStage('asking') : close())}
+      onClosed={onGone}
       footer={<Button label={t('quran.note.save')} disabled={Boolean(problem)} onPress={save} />}
     >
       <Field
         multiline
         label={t('quran.note.label')}
         value={note}
-        onChangeText={setNote}
+        onChangeText={type}
+        maxLength={LONGEST_DRAFT}
         error={problem && t(`quran.note.${problem}`, { limit: NOTE_LIMIT })}
       />
       <Txt variant="small" tone={problem ? 'danger' : 'muted'} figures className="-mt-2 text-right">
@@ -66,7 +88,7 @@ export function NoteEditor({ verse, onDone }: { verse: VerseAddress; onDone(): v
           onPress: () => setStage('discarding'),
         }}
         onClose={() => setStage('editing')}
-        onClosed={() => setStage((now) => (now === 'discarding' ? 'closing' : now))}
+        onClosed={() => stage === 'discarding' && close()}
       />
     </Sheet>
   );

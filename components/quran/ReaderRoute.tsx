@@ -7,7 +7,7 @@ import { lookUpVerse } from '@/src/core/domain/quran/verses';
 import { westernDigits } from '@/src/core/domain/text';
 
 import { MissingPlace } from './MissingPlace';
-import { openSurahIndex } from './openReader';
+import { openSurahIndex } from './quranLinks';
 import { SurahReader } from './SurahReader';
 
 const numberIn = (param: unknown) => Number(westernDigits(String(param)));

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
@@ -18,16 +17,15 @@ import {
 } from '@/src/core/application/quran/bookmarkShelves';
 import { verseReference, verseTitle } from '@/src/core/domain/quran/verses';
 
-import { openReader, openSurahIndex } from './openReader';
+import { useOpenReader, openSurahIndex } from './quranLinks';
+import { RecycledList } from './RecycledList';
 import { SwipeToDelete } from './SwipeToDelete';
-
-// Anchored, a bookmark restored at the top would return out of sight.
-const UNANCHORED = { disabled: true };
 
 const SavedVerse = memo(function SavedVerse({ bookmark }: { bookmark: VerseBookmark }) {
   const t = useT();
   const toast = useToast();
   const store = useStore();
+  const openReader = useOpenReader();
   const verse = verseReference(bookmark);
 
   const discard = useCallback(() => {
@@ -71,12 +69,11 @@ export function SavedVerses() {
   return (
     <Screen title={t('quran.bookmarks.title')} scroll={false}>
       {bookmarks.length > 0 ? (
-        <FlashList
+        <RecycledList
           testID="bookmarks"
           data={bookmarks}
           keyExtractor={({ id }) => id}
           renderItem={renderBookmark}
-          maintainVisibleContentPosition={UNANCHORED}
           ListFooterComponent={<View className="h-4" />}
         />
       ) : (

@@ -6,10 +6,11 @@ import { Txt } from '@/components/ui/Txt';
 import { useT } from '@/providers/LanguageProvider';
 import type { Surah } from '@/src/core/domain/quran/surahs';
 
-import { openReader } from './openReader';
+import { useOpenReader } from './quranLinks';
 
 export const SurahEntry = memo(function SurahEntry({ surah }: { surah: Surah }) {
   const t = useT();
+  const openReader = useOpenReader();
   return (
     <Pressable
       role="button"

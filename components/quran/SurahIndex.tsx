@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -18,15 +18,16 @@ import type { Surah } from '@/src/core/domain/quran/surahs';
 import { verseTitle, type VerseAddress } from '@/src/core/domain/quran/verses';
 
 import { MissingPlace } from './MissingPlace';
-import { openReader } from './openReader';
+import { useOpenReader } from './quranLinks';
+import { RecycledList } from './RecycledList';
 import { SurahEntry } from './SurahEntry';
 
 const LONGEST_QUERY = 80;
-const UNANCHORED = { disabled: true };
 
 const renderSurah = ({ item }: { item: Surah }) => <SurahEntry surah={item} />;
 
 function VerseLink({ verse, ...row }: { verse: VerseAddress; title: string; icon: IconName }) {
+  const openReader = useOpenReader();
   return (
     <Card rows className="mx-4 mb-4">
       <Row
@@ -74,6 +75,7 @@ function OtherFinding({ found }: { found: Findings }) {
 
 export function SurahIndex() {
   const t = useT();
+  const openReader = useOpenReader();
   const list = useRef<FlashListRef<Surah>>(null);
   const [query, setQuery] = useState('');
   const found = useMemo(() => findInQuran(query), [query]);
@@ -119,11 +121,10 @@ export function SurahIndex() {
           autoCorrect={false}
         />
       </View>
-      <FlashList
+      <RecycledList
         ref={list}
         data={surahs}
         renderItem={renderSurah}
-        maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={query.trim() ? null : ContinueReading}
         ListEmptyComponent={<OtherFinding found={found} />}

@@ -12,9 +12,12 @@ import { useRecitation } from '@/hooks/useRecitation';
 import { useSurahText } from '@/hooks/useSurahText';
 import { useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
+import { useStore } from '@/providers/StoreProvider';
+import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
 import type { Surah } from '@/src/core/domain/quran/surahs';
-import type { VerseText } from '@/src/core/domain/quran/verses';
+import type { VerseAddress, VerseText } from '@/src/core/domain/quran/verses';
 
+import { NoteEditor } from './NoteEditor';
 import { VerseMenu } from './VerseMenu';
 import { VerseScroll } from './VerseScroll';
 
@@ -27,6 +30,10 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
   const recitation = useRecitation(surah.number);
   const position = useReadingPosition(surah.number, openAt);
   const [menuVerse, setMenuVerse] = useState<VerseText>();
+  const store = useStore();
+  const [noteVerse, setNoteVerse] = useState<VerseAddress | undefined>(() =>
+    store.get(noteDraftsRecord).find((draft) => draft.surah === surah.number),
+  );
 
   return (
     <Screen title={surah.nameTr} scroll={false}>
@@ -61,9 +68,11 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
         <VerseMenu
           verse={menuVerse}
           onPlay={recitation.playFrom}
-          onDone={() => setMenuVerse(undefined)}
+          onNote={setNoteVerse}
+          onGone={() => setMenuVerse(undefined)}
         />
       )}
+      {noteVerse && text && <NoteEditor verse={noteVerse} onGone={() => setNoteVerse(undefined)} />}
     </Screen>
   );
 }

@@ -15,24 +15,29 @@ const LEAVES_SCROLLING = Platform.select({ web: { touchAction: 'pan-y' } as View
 export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
   const reducedMotion = useReducedMotion();
   const [pull] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
 
   const { panHandlers } = useMemo(() => {
-    const slideBack = () =>
+    const slideBack = () => {
+      setSwiping(false);
       Animated.timing(pull, {
         toValue: 0,
         duration: reducedMotion ? 0 : RETURN_MS,
         useNativeDriver: Platform.OS !== 'web',
       }).start();
+    };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
         -dx > SWIPE_STARTS_AT && -dx > 2 * Math.abs(dy),
       onPanResponderTerminationRequest: () => false,
+      onPanResponderGrant: () => setSwiping(true),
       onPanResponderMove: (_, { dx }) => pull.setValue(Math.min(0, dx)),
       onPanResponderTerminate: slideBack,
       onPanResponderRelease: (_, { dx }) => {
         if (-dx < DELETES_AT) return slideBack();
         // The list gives this row to another item.
         pull.setValue(0);
+        setSwiping(false);
         onDelete();
       },
     });
@@ -47,7 +52,8 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
         style={[LEAVES_SCROLLING, { transform: [{ translateX: pull }] }]}
         {...panHandlers}
       >
-        {children}
+        {/* A mouse that lets go over a button would otherwise click it. */}
+        <View pointerEvents={swiping ? 'none' : 'auto'}>{children}</View>
       </Animated.View>
     </View>
   );

@@ -11,27 +11,25 @@ import { useToast } from '@/providers/ToastProvider';
 import { verseAsMessage } from '@/src/core/application/quran/sharing';
 import { verseTitle, type VerseText } from '@/src/core/domain/quran/verses';
 
-import { NoteEditor } from './NoteEditor';
-
 interface Props {
   verse: VerseText;
   onPlay(ayah: number): void;
-  /** Once the menu, and whatever it led to, has gone. */
-  onDone(): void;
+  onNote(verse: VerseText): void;
+  onGone(): void;
 }
 
-export function VerseMenu({ verse, onPlay, onDone }: Props) {
+export function VerseMenu({ verse, onPlay, onNote, onGone }: Props) {
   const t = useT();
   const toast = useToast();
   const { shareText } = useServices();
   const translation = useQuranTranslation();
   const bookmark = useVerseBookmark(verse);
-  const [stage, setStage] = useState<'open' | 'closing' | 'note'>('open');
-  const afterClosing = useRef(onDone);
+  const [open, setOpen] = useState(true);
+  const afterClosing = useRef<() => void>(undefined);
 
   function closeThen(action: () => void) {
     afterClosing.current = action;
-    setStage('closing');
+    setOpen(false);
   }
 
   function share() {
@@ -39,22 +37,23 @@ export function VerseMenu({ verse, onPlay, onDone }: Props) {
       (outcome) => outcome === 'copied' && toast(t('quran.verse.copied')),
       () => toast(t('quran.verse.shareFailed')),
     );
-    onDone();
   }
 
   function play() {
     // At once, since a browser starts sound only from the tap itself.
     onPlay(verse.ayah);
-    closeThen(onDone);
+    setOpen(false);
   }
 
-  if (stage === 'note') return <NoteEditor verse={verse} onDone={onDone} />;
   return (
     <Sheet
-      open={stage === 'open'}
+      open={open}
       title={verseTitle(verse)}
-      onClose={() => setStage('closing')}
-      onClosed={() => afterClosing.current()}
+      onClose={() => setOpen(false)}
+      onClosed={() => {
+        onGone();
+        afterClosing.current?.();
+      }}
     >
       <View className="-mx-3">
         <Row
@@ -62,7 +61,7 @@ export function VerseMenu({ verse, onPlay, onDone }: Props) {
           title={t(bookmark ? 'quran.verse.editNote' : 'quran.verse.bookmark')}
           detail={bookmark?.note}
           trailing={null}
-          onPress={() => closeThen(() => setStage('note'))}
+          onPress={() => closeThen(() => onNote(verse))}
         />
         <Row
           icon="share-2"

@@ -42,9 +42,9 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
   // Nothing above the first row is drawn yet, so its offset is known exactly.
   let state: RowWindowState = {
     first: openAt,
-    last: rowAt(viewHeight * 1.2),
+    last: rowAt(viewHeight),
     heights: guesses,
-    roomBelow: openAt > 0 ? screenHeight : 0,
+    roomBelow: openAt > 0 ? 2 * screenHeight : 0,
   };
 
   function update() {
@@ -55,8 +55,11 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
       first = Math.max(Math.min(first, state.first), first - ROWS_KEPT);
       last = Math.min(Math.max(last, state.last), last + ROWS_KEPT);
     }
-    const roomBelow = openAt > 0 ? Math.max(0, viewHeight + INSIDE - heightOf(openAt)) : 0;
-    if (first === state.first && last === state.last && roomBelow === state.roomBelow) return;
+    const sameRows = first === state.first && last === state.last;
+    // Trimmed only once the rows are measured: content that ends too soon pulls the view back.
+    const roomNeeded = Math.max(0, viewHeight + INSIDE - heightOf(openAt));
+    const roomBelow = sameRows && openAt > 0 ? roomNeeded : state.roomBelow;
+    if (sameRows && roomBelow === state.roomBelow) return;
     state = { first, last, roomBelow, heights: [...heights] };
     listeners.forEach((listener) => listener());
   }

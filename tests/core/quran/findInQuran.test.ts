@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findInQuran } from '@/src/core/domain/quran/findInQuran';
 import { SURAHS } from '@/src/core/domain/quran/surahs';

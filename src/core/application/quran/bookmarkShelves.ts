@@ -2,10 +2,11 @@ import * as z from 'zod/mini';
 
 import { NOTE_CODE_UNIT_LIMIT, noteProblem } from '@/src/core/domain/quran/note';
 import { SURAHS } from '@/src/core/domain/quran/surahs';
-import { verseExists, type VerseAddress } from '@/src/core/domain/quran/verses';
+import { sameVerse, verseExists, type VerseAddress } from '@/src/core/domain/quran/verses';
 
 import { defineRecord } from '../storage/record';
 import type { RecordStore } from '../storage/recordStore';
+import { verseSchema } from './readerRecords';
 
 /**
  * Android cannot read back a value over about 2 MB. A verse has one bookmark at most, so a record
@@ -19,10 +20,8 @@ for (const { ayahCount } of SURAHS) VERSES_BEFORE.push(VERSES_BEFORE.at(-1)! + a
 const shelfNumberOf = ({ surah, ayah }: VerseAddress) =>
   Math.floor((VERSES_BEFORE[surah - 1]! + ayah - 1) / VERSES_PER_SHELF);
 
-const bookmarkSchema = z.object({
+const bookmarkSchema = z.extend(verseSchema, {
   id: z.string(),
-  surah: z.number(),
-  ayah: z.number(),
   note: z.optional(z.string().check(z.maxLength(NOTE_CODE_UNIT_LIMIT))),
   createdAt: z.number(),
 });
@@ -43,18 +42,18 @@ const SHELVES = Array.from(
 
 export const shelfOf = (verse: VerseAddress) => SHELVES[shelfNumberOf(verse)]!;
 
-const isAt = (verse: VerseAddress) => (bookmark: VerseBookmark) =>
-  bookmark.surah === verse.surah && bookmark.ayah === verse.ayah;
-
 export const bookmarkAt = (store: RecordStore, verse: VerseAddress) =>
-  store.get(shelfOf(verse)).find(isAt(verse));
+  store.get(shelfOf(verse)).find((bookmark) => sameVerse(bookmark, verse));
 
 /** Adds the bookmark. Where its verse has one already, that one takes the note and keeps its place. */
 export function keepBookmark(store: RecordStore, draft: VerseBookmark) {
   const note = draft.note?.trim() || undefined;
   if (note && noteProblem(note)) throw new RangeError('The note is too long.');
   const bookmark = { ...(bookmarkAt(store, draft) ?? draft), note };
-  store.update(shelfOf(draft), (shelf) => [bookmark, ...shelf.filter((one) => !isAt(draft)(one))]);
+  store.update(shelfOf(draft), (shelf) => [
+    bookmark,
+    ...shelf.filter((one) => !sameVerse(one, draft)),
+  ]);
 }
 
 /** Returns the undo, which leaves alone a bookmark that the verse has been given since. */

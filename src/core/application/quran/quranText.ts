@@ -9,6 +9,7 @@ export interface SurahText {
 }
 
 export interface QuranText {
+  /** The latest surah is kept, so asking for it early costs nothing. */
   read(surah: number, translation: QuranTranslation['id']): Promise<SurahText>;
 }
 
@@ -34,19 +35,30 @@ export function quranTextFrom<File>(
     return lines;
   }
 
+  async function readSurah(surah: number, translation: QuranTranslation['id']) {
+    const [arabic, translated] = await Promise.all([
+      readLines(surah, VOLUMES.arabic),
+      readLines(surah, VOLUMES[translation]),
+    ]);
+    const verses = arabic.map((text, index) => ({
+      surah,
+      ayah: index + 1,
+      arabic: text,
+      translation: translated[index]!,
+    }));
+    return { basmala: BASMALA, verses };
+  }
+
+  let latest: { key: string; text: Promise<SurahText> } | undefined;
+
   return {
-    async read(surah, translation) {
-      const [arabic, translated] = await Promise.all([
-        readLines(surah, VOLUMES.arabic),
-        readLines(surah, VOLUMES[translation]),
-      ]);
-      const verses = arabic.map((text, index) => ({
-        surah,
-        ayah: index + 1,
-        arabic: text,
-        translation: translated[index]!,
-      }));
-      return { basmala: BASMALA, verses };
+    read(surah, translation) {
+      const key = `${translation} ${surah}`;
+      if (latest?.key !== key) {
+        latest = { key, text: readSurah(surah, translation) };
+        latest.text.catch(() => (latest = undefined));
+      }
+      return latest.text;
     },
   };
 }

@@ -4,6 +4,8 @@ import { verseExists } from '@/src/core/domain/quran/verses';
 
 import { defineRecord } from '../storage/record';
 
+export const verseSchema = z.object({ surah: z.number(), ayah: z.number() });
+
 /** The chosen translation's id. Null follows the app's language. */
 export const translationRecord = defineRecord({
   key: 'translation',
@@ -13,10 +15,13 @@ export const translationRecord = defineRecord({
 
 export const readingPositionRecord = defineRecord({
   key: 'readingPosition',
-  schema: z.nullable(
-    z
-      .object({ surah: z.number(), ayah: z.number(), updatedAt: z.number() })
-      .check(z.refine(verseExists)),
-  ),
+  schema: z.nullable(z.extend(verseSchema, { updatedAt: z.number() }).check(z.refine(verseExists))),
   initial: null,
+});
+
+/** Notes still being typed, which outlive a browser's back button, a reload or a kill. */
+export const noteDraftsRecord = defineRecord({
+  key: 'noteDrafts',
+  schema: z.array(z.extend(verseSchema, { note: z.string() }).check(z.refine(verseExists))),
+  initial: [],
 });

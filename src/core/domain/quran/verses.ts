@@ -35,3 +35,6 @@ export const verseTitle = (verse: VerseAddress) =>
 
 /** In Al-Fatihah the basmala is the first verse, and At-Tawbah has none. */
 export const opensWithBasmala = (surah: number) => surah !== 1 && surah !== 9;
+
+export const sameVerse = (a: VerseAddress, b: VerseAddress) =>
+  a.surah === b.surah && a.ayah === b.ayah;

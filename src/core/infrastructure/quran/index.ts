@@ -6,9 +6,12 @@ import { quranTextFrom, type QuranText } from '@/src/core/application/quran/qura
 import { readTextAsset } from '../assets/readTextAsset';
 import { shareText } from './shareText';
 
-// Built on use, so that start-up does not register the text's files.
+let bundled: QuranText | undefined;
+
+// Built on first use, so that start-up does not register the text's files.
 const quranText: QuranText = {
-  read: (surah, translation) => quranTextFrom(volumes, readTextAsset).read(surah, translation),
+  read: (surah, translation) =>
+    (bundled ??= quranTextFrom(volumes, readTextAsset)).read(surah, translation),
 };
 
 export const quranServices = { quranText, shareText, newBookmarkId: () => randomUUID() };

@@ -1,0 +1,17 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { Activity, type Ref } from 'react';
+import { Platform } from 'react-native';
+
+// Anchored, a row that is added at the top would arrive out of sight.
+const UNANCHORED = { disabled: true };
+
+export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
+  // On web the rows of a covered screen measure zero, and FlashList would draw them all to fill it.
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList maintainVisibleContentPosition={UNANCHORED} {...props} />
+    </Activity>
+  );
+}
