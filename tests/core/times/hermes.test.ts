@@ -3,6 +3,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { transformSync } from '@babel/core';
+import asyncToGenerator from '@babel/plugin-transform-async-to-generator';
+import blockScoping from '@babel/plugin-transform-block-scoping';
+import classes from '@babel/plugin-transform-classes';
+import unicodeRegex from '@babel/plugin-transform-unicode-regex';
 import { buildSync } from 'esbuild';
 import { sample } from './hermesSample';
 
@@ -25,9 +29,7 @@ function runOnHermes(contents) {
   const { code } = transformSync(bundle.text, {
     configFile: false,
     compact: true,
-    plugins: ['classes', 'block-scoping', 'async-to-generator', 'unicode-regex'].map(
-      (feature) => `@babel/plugin-transform-${feature}`,
-    ),
+    plugins: [classes, blockScoping, asyncToGenerator, unicodeRegex],
   });
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
   try {
