@@ -49,7 +49,6 @@ export function DayFields({ day, showFaults, onChange, onRemove, onDone }: Props
               }}
               className="min-w-28 grow basis-2/5"
               label={t(`common.times.${name}`)}
-              placeholder="––:––"
               value={day.texts[name]}
               error={faultOf(name)}
               maxLength={LONGEST_TYPED_TIME}

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as Astronomy from 'astronomy-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '@/src/core/domain/calendar/civilDate';
 import { computeDay } from '@/src/core/domain/times/computeDay';
 import { TIME_NAMES } from '@/src/core/domain/times/names';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, MINUTE } from '@/src/core/domain/calendar/civilDate';
 import { wallClock } from '@/src/core/domain/calendar/zones';
 import { HIGH_LAT_RULES, POLAR_RULES } from '@/src/core/domain/times/calculation';

@@ -29,7 +29,7 @@ export const blankDay = (date: CivilDate): DraftDay => ({ date, texts: perTime((
 
 export const isBlank = ({ texts }: DraftDay) => TIME_NAMES.every((name) => !texts[name].trim());
 
-export type DraftFault = 'nothingTyped' | 'badTime' | 'repeatedDate';
+type DraftFault = 'nothingTyped' | 'badTime' | 'repeatedDate';
 
 /** The days that a match takes, or what stands in its way. Blank fields and days are left out. */
 export function readDraft(draft: DraftDay[]): MosqueDay[] | DraftFault {

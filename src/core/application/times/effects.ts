@@ -75,7 +75,7 @@ export function offersShortNightLimit(
   return !calculation.limitShortNights && gap(false) <= SHORT_NIGHT && gap(true) > gap(false);
 }
 
-export interface RuleJump {
+interface RuleJump {
   name: TimeName;
   /** 'nightShare' is the high-latitude rule; the other kinds of estimate are rarer. */
   rule: Basis['kind'] | 'polar';

@@ -15,7 +15,7 @@ export const OTHER_TIME_NAMES = [
 ] as const;
 export type OtherTimeName = (typeof OTHER_TIME_NAMES)[number];
 
-export interface OtherTime {
+interface OtherTime {
   at: number;
   /** Whether it follows from an estimated time. */
   estimated: boolean;
@@ -62,7 +62,7 @@ export function otherTimes(
   };
 }
 
-export interface WindowEnd {
+interface WindowEnd {
   at: number;
   /** What closes the window. 'fajr' is the next day's. */
   by: 'sunrise' | 'asr' | 'sunset' | 'isha' | 'fajr';

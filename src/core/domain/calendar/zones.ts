@@ -8,7 +8,7 @@ export interface Zone {
   offsetAt(instant: number): number;
 }
 
-export interface WallClock {
+interface WallClock {
   date: CivilDate;
   hour: number;
   minute: number;

@@ -10,7 +10,7 @@ export interface TypedTime {
 }
 
 /** 'unreadable' is no time at all; 'impossible' has an hour or a minute that no clock shows. */
-export type TimeFault = 'unreadable' | 'impossible';
+type TimeFault = 'unreadable' | 'impossible';
 
 export const LONGEST_TYPED_TIME = 20;
 const HALF_DAY = 720;

@@ -3,7 +3,7 @@ import type { Site } from './prayerDay';
 import { instantOf, meanNoonOf, sinAltitude, type Sky, skyAt } from './sky';
 import { RADIAN, sunAround, TURN } from './sun';
 
-export interface SunPoint {
+interface SunPoint {
   at: number;
   /** Degrees above the horizon, of the sun's centre and without refraction. */
   altitude: number;
