@@ -27,11 +27,11 @@ function Line({ name, cellRole, cellOf }: LineProps) {
         role={cellRole === 'cell' ? 'rowheader' : cellRole}
         variant={cellRole === 'cell' ? 'label' : 'caption'}
         tone={cellRole === 'cell' ? 'ink' : 'muted'}
-        className={large ? 'w-full' : 'grow basis-20'}
+        className={large ? 'w-full' : 'grow basis-[5rem]'}
       >
         {name}
       </Txt>
-      <View className="max-w-full grow basis-44 flex-row items-center">
+      <View className="max-w-full grow basis-[11rem] flex-row items-center">
         {COLUMNS.map((column) => (
           <View key={column} role={cellRole} className="flex-1 items-end">
             {cellOf(column)}

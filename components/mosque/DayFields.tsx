@@ -47,7 +47,7 @@ export function DayFields({ day, showFaults, onChange, onRemove, onDone }: Props
               ref={(input) => {
                 inputs.current[index] = input;
               }}
-              className="min-w-28 grow basis-2/5"
+              className="min-w-[7rem] grow basis-2/5"
               label={t(`common.times.${name}`)}
               value={day.texts[name]}
               error={faultOf(name)}
