@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PostureDrawing } from '@/components/drawings/PostureDrawing';
@@ -16,6 +17,17 @@ interface Props {
 
 // On a shorter screen the name stands beside the drawing, to leave room for the words.
 const TALL_SCREEN = 720;
+
+// Most steps keep the drawing of the one before, which is then not drawn again.
+const StepDrawing = memo(function StepDrawing({
+  posture,
+  stage,
+  size,
+}: Pick<Step, 'posture' | 'stage'> & { size: number }) {
+  const label = useT()('prayer.player.drawing');
+  if (stage) return <WuduDrawing stage={stage} size={size} label={label} />;
+  return posture && <PostureDrawing posture={posture} size={size} label={label} />;
+});
 
 export function StepFigure({ step, round, unheard }: Props) {
   const t = useT();
@@ -43,8 +55,7 @@ export function StepFigure({ step, round, unheard }: Props) {
       style={{ flexGrow: 0 }}
       contentContainerClassName={`items-center justify-center gap-x-3 gap-y-2 px-4 py-2 ${stacked ? '' : 'flex-row flex-wrap'}`}
     >
-      {posture && <PostureDrawing posture={posture} size={size} label={name} />}
-      {stage && <WuduDrawing stage={stage} size={size} label={name} />}
+      <StepDrawing posture={posture} stage={stage} size={size} />
       <View
         className={`max-w-full gap-1 ${stacked ? 'items-center' : 'grow basis-[8rem]'}`}
         style={{ minWidth: Math.min(128 * fontScale, width - 32) }}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QiblaCompass } from '@/components/qibla/QiblaCompass';
@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
 import { Txt } from '@/components/ui/Txt';
+import { useArabicFont } from '@/hooks/useArabicFont';
 import { useFollowAlong } from '@/hooks/useFollowAlong';
 import { arabicOf } from '@/lib/phraseLines';
 import { useT } from '@/providers/LanguageProvider';
@@ -32,15 +33,20 @@ interface Props extends PropsWithChildren {
   menu?: ReactNode;
 }
 
-const quietAyah = (ayah: AyahRef) => (
-  <ArabicText key={ayah} size={20} tone="muted" centred>
-    {arabicOf(ayah)}
-  </ArabicText>
-);
+const QuietAyah = memo(function QuietAyah({ ayah }: { ayah: AyahRef }) {
+  return (
+    <ArabicText size={20} tone="muted" centred>
+      {arabicOf(ayah)}
+    </ArabicText>
+  );
+});
+const quietAyah = (ayah: AyahRef) => <QuietAyah key={ayah} ayah={ayah} />;
 
 /** The drawing and the controls stay in view. The words, then the children, scroll between them. */
 export function StepScreen({ title, player, state, mode, counter, menu, children }: Props) {
   const t = useT();
+  // The first step has no words, and the font is ready by the second.
+  useArabicFont();
   const step = state.steps[state.index];
   const passage = step?.recitation ? passageOf(step.recitation.surah) : [];
   const at = passage.findIndex((ayah) => ayah === step?.phrase);
