@@ -4,7 +4,7 @@ import { isAyah, type PhraseKey, type Supplication } from '@/src/core/domain/pra
 import readings from '@/src/data/ayahReadings.json';
 import supplications from '@/src/data/supplications.json';
 
-export interface PhraseLine {
+interface PhraseLine {
   arabic: string;
   latin: string;
   cyrillic: string;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { arabicOf } from '@/lib/phraseLines';
 import { createStepPlayer } from '@/src/core/application/prayer/stepPlayer';

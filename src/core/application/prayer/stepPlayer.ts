@@ -20,7 +20,7 @@ export interface PlayerState {
   take: number;
 }
 
-export interface PlayerSetup {
+interface PlayerSetup {
   steps: readonly Step[];
   mode: Mode;
   audio: AudioServices;

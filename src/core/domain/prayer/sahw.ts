@@ -1,6 +1,6 @@
 import { stepOf, type PrayerAction, type Step } from './steps';
 
-export type SahwStatus = 'possible' | 'added' | 'tooLate';
+type SahwStatus = 'possible' | 'added' | 'tooLate';
 
 const SAHW: PrayerAction[] = [
   'toSujood',
