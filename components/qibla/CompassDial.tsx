@@ -5,7 +5,9 @@ import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/providers/PaletteProvider';
 import type { Aim } from '@/src/core/domain/qibla/heading';
 
-import { CompassRose, DIAL_BOX } from './CompassRose';
+import { CompassRose } from './CompassRose';
+import { DIAL_BOX } from './dialGeometry';
+import { KaabaMarker } from './KaabaMarker';
 
 interface Props {
   bearing: number;
@@ -18,10 +20,11 @@ interface Props {
 
 export function CompassDial({ bearing, turned, aim, label }: Props) {
   const { accent, ink } = usePalette();
-  const rotate = useMemo(
-    () => turned.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] }),
-    [turned],
-  );
+  const [rotate, rotateBack] = useMemo(() => {
+    const perTurn = (angle: string) =>
+      turned.interpolate({ inputRange: [0, 360], outputRange: ['0deg', angle] });
+    return [perTurn('-360deg'), perTurn('360deg')] as const;
+  }, [turned]);
   return (
     <View
       accessible
@@ -34,6 +37,7 @@ export function CompassDial({ bearing, turned, aim, label }: Props) {
         style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
       >
         <CompassRose bearing={bearing} facing={aim === 'facing'} />
+        <KaabaMarker bearing={bearing} rotate={rotateBack} />
       </Animated.View>
       {aim && (
         <Svg width="100%" height="100%" viewBox={DIAL_BOX}>

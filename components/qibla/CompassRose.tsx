@@ -1,46 +1,26 @@
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Text } from 'react-native-svg';
 
-import { PALETTES } from '@/constants/palette';
 import { useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
-import { RADIANS } from '@/src/core/domain/places/point';
 
-/** The dial's drawings share this box, with the pivot at its origin. */
-export const DIAL_BOX = '-160 -160 320 320';
+import { DIAL_BOX, onDial } from './dialGeometry';
 
 const RIM = 132;
 const LETTERS = 94;
 const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 
-const at = (degrees: number, radius: number) =>
-  [radius * Math.sin(degrees * RADIANS), -radius * Math.cos(degrees * RADIANS)] as const;
-
 const around = (count: number) => Array.from({ length: count }, (_, step) => (step * 360) / count);
 
 const ticks = (count: number, length: number) =>
   around(count)
-    .map((degrees) => `M${at(degrees, RIM - 8)}L${at(degrees, RIM - 8 - length)}`)
+    .map((degrees) => `M${onDial(degrees, RIM - 8)}L${onDial(degrees, RIM - 8 - length)}`)
     .join('');
 
 /** The eight-pointed star of two squares. */
 const star = (radius: number) =>
   `M${around(16)
-    .map((degrees, step) => at(degrees, step % 2 ? radius * 0.765 : radius))
+    .map((degrees, step) => onDial(degrees, step % 2 ? radius * 0.765 : radius))
     .join('L')}Z`;
-
-/** Dark cloth and a gold band on white, in either theme. */
-function KaabaBadge({ bearing }: { bearing: number }) {
-  const { accent, onHero, sun } = usePalette();
-  return (
-    <G transform={`rotate(${bearing}) translate(0 ${-RIM + 5})`}>
-      <Circle r={19.5} fill={onHero} stroke={accent} strokeWidth={3} />
-      <Path d="M0-12 10.5-8.5V8L0 12-10.5 8V-8.5Z" fill={PALETTES.dark.page} />
-      <Path d="M0-12 10.5-8.5 0-5-10.5-8.5Z" fill={PALETTES.light.muted} />
-      <Path d="M-10.5-4.5 0-1 10.5-4.5" fill="none" stroke={sun} strokeWidth={2} />
-      <Path d="M4 2.5 7.5 1.3V7.3L4 8.6Z" fill={sun} />
-    </G>
-  );
-}
 
 /** All that turns: the scale, the north needle, and the pointer to the Kaaba. */
 export function CompassRose({ bearing, facing }: { bearing: number; facing: boolean }) {
@@ -83,7 +63,6 @@ export function CompassRose({ bearing, facing }: { bearing: number; facing: bool
         strokeLinejoin="round"
       />
       <Circle r={7} fill={card} stroke={accent} strokeWidth={3.5} />
-      <KaabaBadge bearing={bearing} />
     </Svg>
   );
 }
