@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listedCities } from '@/src/core/application/places/listedCities';
 import { spotOf } from '@/src/core/application/places/naming';
@@ -45,6 +45,7 @@ test.each([
   ['paris tx usa', 'Texas'],
   ['Париж, Техас', 'Texas'],
   ['Paris, Tex', 'Texas'],
+  ['sa, us', 'Texas'],
   ['London, ON', 'Ontario'],
   ['Portland, ME', 'Maine'],
   ['Tripoli, Liban', 'North Lebanon'],

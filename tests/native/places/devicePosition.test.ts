@@ -1,7 +1,7 @@
 import { devicePosition } from '@/src/core/infrastructure/places/devicePosition';
 import { phone } from '@/tests/support/fakeLocation';
 
-jest.mock('expo-location', () => require('@/tests/support/fakeLocation').fakeLocation);
+jest.mock('expo-location', () => jest.requireActual('@/tests/support/fakeLocation').fakeLocation);
 
 const rabat = { coords: { latitude: 34.02, longitude: -6.84, accuracy: 2000 } };
 const rabatFix = { lat: 34.02, lon: -6.84, accuracyKm: 2 };

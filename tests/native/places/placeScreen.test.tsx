@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Button } from 'react-native';
 
 import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { goBack } from '@/lib/goBack';
+import { useStore } from '@/providers/StoreProvider';
+import { preferencesRecord } from '@/src/core/application/preferences';
 import { renderInApp } from '@/tests/support/renderInApp';
 import { PLACES } from '@/tests/support/returningUser';
 
@@ -152,4 +154,19 @@ describe('the silent refresh', () => {
     await pass(9000);
     expect(saved(storage).source).toBe('search');
   });
+});
+
+test('a change of language renames the saved place, and opening looks up nothing', async () => {
+  const london = { name: 'London', region: '', localNames: { ru: 'Лондон' } };
+  const nearestCity = jest.fn(async () => london);
+  function Russian() {
+    const store = useStore();
+    const choose = () => store.update(preferencesRecord, (all) => ({ ...all, language: 'ru' }));
+    return <Button title="ru" onPress={choose} />;
+  }
+  const { storage } = await renderInApp(<Russian />, { services: { cities: { nearestCity } } });
+  expect(nearestCity).not.toHaveBeenCalled();
+  await press('ru');
+  await pass(0);
+  expect(saved(storage)).toEqual({ ...PLACES.london, name: 'Лондон' });
 });

@@ -7,7 +7,7 @@ import { phone } from '@/tests/support/fakeLocation';
 import { renderInApp } from '@/tests/support/renderInApp';
 import { PLACES } from '@/tests/support/returningUser';
 
-jest.mock('expo-location', () => require('@/tests/support/fakeLocation').fakeLocation);
+jest.mock('expo-location', () => jest.requireActual('@/tests/support/fakeLocation').fakeLocation);
 jest.mock('@/components/qibla/CompassRose', () => ({ CompassRose: jest.fn(() => null) }));
 
 const pulse = jest.fn();

@@ -30,7 +30,7 @@ function readingsOf(query: string): Reading[] {
 
   read(words, [], [5, 4]);
   for (let split = 1; split < words.length; split++) {
-    read(words.slice(0, split), words.slice(split), split === beforeComma ? [7, 3] : [4, 2]);
+    read(words.slice(0, split), words.slice(split), split === beforeComma ? [7, 5] : [4, 2]);
     // "Россия, Казань" puts the country first.
     read(words.slice(split), words.slice(0, split), split === beforeComma ? [3, 1] : [1, 0]);
   }

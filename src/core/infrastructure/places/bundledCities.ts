@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds asset files by `require`. */
 import { listedCities } from '@/src/core/application/places/listedCities';
 
 import { readTextAsset } from '../assets/readTextAsset';
