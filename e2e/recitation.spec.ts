@@ -84,11 +84,18 @@ test('play from a verse, pause, step and seek land on the timings', async ({ pag
   await expect.poll(() => isSilent(page)).toBe(true);
 });
 
-test('a bundled surah plays without the host', async ({ page }) => {
+test('a bundled surah plays without the host, and seeks on a server without ranges', async ({
+  page,
+}) => {
   await page.route(`${HOST}/**`, (route) => route.abort());
-  await openSurah(page, 112, 2);
-  await button(page, 'Play recitation').click();
-  await expect(mark(page, '112:3')).toBeVisible();
+  await page.route('**/assets/**/*.mp3', async (route) =>
+    route.fulfill({ body: await (await route.fetch({ headers: {} })).body() }),
+  );
+  await openSurah(page, 112);
+  await page.getByTestId('verse-112:3').getByRole('button').click();
+  await button(page, 'Play from here').click();
+  await expect(mark(page, '112:4')).toBeVisible();
+  expect(await page.evaluate(() => window.marked)).toEqual(['verse-112:3', 'verse-112:4']);
 });
 
 for (const [fault, surah, pattern, answer] of [

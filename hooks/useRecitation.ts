@@ -32,7 +32,9 @@ export function useRecitation(surah: number) {
     const controls = createRecital({
       sounds,
       load: async () =>
-        bundledRecitation(track) ?? downloads?.soundOf(track) ?? streamOf(track, recitationHost),
+        bundledRecitation(track)?.load() ??
+        downloads?.soundOf(track) ??
+        streamOf(track, recitationHost),
       lockScreen: { title: surahOf(surah)?.nameTr ?? '', artist: reciterName(reciterId) },
       onUnavailable: () => toast(unavailable),
     });

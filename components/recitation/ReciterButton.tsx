@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,13 +12,16 @@ import { useReciterChoice } from './useReciterChoice';
 export function ReciterButton({ title }: { title: string }) {
   const choice = useReciterChoice();
   const name = reciterName(choice.value);
+  const { fontScale } = useWindowDimensions();
   const [open, setOpen] = useState(false);
   return (
     <>
       <Pressable
         role="button"
         aria-label={`${title}. ${choice.label}: ${name}`}
-        className="min-h-11 grow basis-20 justify-center pl-2 active:opacity-60"
+        className="min-h-11 grow justify-center pl-2 active:opacity-60"
+        // Large text takes a line of its own, above the controls.
+        style={{ flexBasis: 80 * fontScale }}
         onPress={() => setOpen(true)}
       >
         <Txt variant="label" figures>

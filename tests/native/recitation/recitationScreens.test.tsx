@@ -71,7 +71,7 @@ test('streams behind the lock screen, spares the reader the clock, and stops on 
 test('without a host a bundled surah plays', async () => {
   const played = await show(<Reader />, {
     recitationHost: undefined,
-    bundledRecitation: () => ({ source: 7, timings: TIMINGS }),
+    bundledRecitation: () => ({ load: async () => ({ source: 7, timings: TIMINGS }) }),
   });
   await press('Play recitation');
   expect(played[0].source).toBe(7);

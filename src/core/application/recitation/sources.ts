@@ -36,7 +36,8 @@ export interface DownloadFolder {
 }
 
 export interface RecitationServices {
-  bundledRecitation(track: Track): TimedSound | undefined;
+  /** Undefined unless the app itself holds the track. */
+  bundledRecitation(track: Track): { load(): Promise<TimedSound> } | undefined;
   /** Undefined in a build without a host. */
   recitationHost: RecitationHost | undefined;
   /** Undefined on the web, which only streams. */
