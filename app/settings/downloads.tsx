@@ -1,1 +1,1 @@
-export { DownloadsScreen as default } from '@/components/recitation/DownloadsScreen';
+export { OfflineSurahs as default } from '@/components/recitation/OfflineSurahs';

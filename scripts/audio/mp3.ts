@@ -16,7 +16,7 @@ export function framesOf(mp3: Uint8Array): Frames {
 
 export const mp3Of = (frames: Frames) => Buffer.concat(frames.map((frame) => frame.data));
 
-export const secondsOf = (frames: Frames) =>
+const secondsOf = (frames: Frames) =>
   frames.reduce((sum, frame) => sum + frame.samples / frame.header.sampleRate, 0);
 
 /** Cuts on whole frames, outwards, so that nothing is encoded again and no word is shortened. */

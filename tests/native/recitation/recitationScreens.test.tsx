@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { DownloadsScreen } from '@/components/recitation/DownloadsScreen';
+import { OfflineSurahs } from '@/components/recitation/OfflineSurahs';
 import { RecitationBar } from '@/components/recitation/RecitationBar';
 import { Button } from '@/components/ui/Button';
 import { useRecitation } from '@/hooks/useRecitation';
@@ -105,7 +105,7 @@ test('a download shows progress, is cancelled, fails, is retried, plays and is d
   expect(played[0].source.uri).toMatch(/^file:.*110\.mp3$/);
 
   screen.unmount();
-  await show(<DownloadsScreen />);
+  await show(<OfflineSurahs />);
   expect(screen.getByText('110. An-Nasr')).toBeTruthy();
   expect(screen.getByText('0.3 MB')).toBeTruthy();
   await press('Delete the audio of An-Nasr');

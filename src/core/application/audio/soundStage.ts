@@ -6,7 +6,7 @@ type Controls = Pick<Playback, 'pause' | 'resume' | 'seek'> & { release(): void 
 /** Begins a sound, which calls `finish` (never before it returns) when it ends or fails. */
 export type Performer = (finish: (outcome: PlaybackOutcome) => void) => Controls;
 
-export type SoundStage = (performer: Performer) => Playback;
+type SoundStage = (performer: Performer) => Playback;
 
 /** Gives one sound at a time the speaker, settles it once and ignores its controls afterwards. */
 export function createSoundStage(): SoundStage {

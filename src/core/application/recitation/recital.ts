@@ -4,7 +4,7 @@ import { ayahAtSecond, type VerseTimings } from '@/src/core/domain/recitation/ti
 import { observed } from './observed';
 import type { TimedSound } from './sources';
 
-export interface RecitalState {
+interface RecitalState {
   /** 'loading' lasts until sound is heard. */
   status: 'idle' | 'loading' | 'playing' | 'paused';
   ayah: number | null;

@@ -4,7 +4,7 @@ import type { PlayOptions, SoundSource } from '@/src/core/application/audio/soun
 import type { Performer } from '@/src/core/application/audio/soundStage';
 import { startWatchdog } from '@/src/core/application/audio/watchdog';
 
-import { applyAudioMode } from './audioMode';
+import { applyAudioMode } from './soundSession';
 
 /** A load can hang and a browser can refuse to play, both without any error. */
 const STALL_SECONDS = 10;

@@ -2,7 +2,7 @@ import { getAvailableVoicesAsync, speak, stop, type Voice, type WebVoice } from 
 
 import type { Performer } from '@/src/core/application/audio/soundStage';
 
-import { applyAudioMode } from './audioMode';
+import { applyAudioMode } from './soundSession';
 
 /** A browser without voices never answers. */
 const VOICE_LIST_MS = 1500;

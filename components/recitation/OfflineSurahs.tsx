@@ -18,7 +18,7 @@ import { RECITERS } from '@/src/core/domain/recitation/reciters';
 import { DownloadRow } from './DownloadRow';
 import { sizeText } from './sizeText';
 
-export function DownloadsScreen() {
+export function OfflineSurahs() {
   const t = useT();
   const downloads = useDownloads();
   return (
