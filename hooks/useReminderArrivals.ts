@@ -50,6 +50,8 @@ export function useReminderArrivals(reschedule: () => void): AdhanOffer | undefi
   const onMiss = useEffectEvent(reschedule);
 
   const onOpen = useEffectEvent((notice: Notice) => {
+    // As on a phone, a tap ends the ringing.
+    if (player.playing === SOUND_CLIPS.adhan) player.stop();
     if (!notice.prayer) return;
     offerAdhan(notice);
     if (router.canDismiss()) router.dismissAll();

@@ -37,7 +37,7 @@ function AdhanBanner({ offer }: { offer: AdhanOffer }) {
     <Banner icon="volume-2" message={t('reminders.offer.title', { prayer })}>
       <Button kind="quiet" label={t('common.close')} onPress={offer.dismiss} />
       {offer.playing ? (
-        <Button icon="square" label={t('reminders.stop')} onPress={offer.stop} />
+        <Button icon="stop-circle" label={t('reminders.stop')} onPress={offer.stop} />
       ) : (
         <Button icon="play" label={t('reminders.offer.play')} onPress={offer.play} />
       )}

@@ -33,7 +33,7 @@ export function SoundPreviews() {
                 <IconButton
                   kind="quiet"
                   tone="accent"
-                  icon={playing ? 'square' : 'play'}
+                  icon={playing ? 'stop-circle' : 'play'}
                   label={t(`reminders.preview.${playing ? 'stop' : 'play'}`, { sound: name })}
                   onPress={() => (playing ? player.stop() : player.play(SOUND_CLIPS[sound]))}
                 />

@@ -8,7 +8,7 @@ const IOS_LIMIT = 64;
 
 type Loose = Record<string, any>;
 
-export class FakePhone {
+class FakePhone {
   now = Date.UTC(2027, 0, 6, 12);
   permission: 'unasked' | 'granted' | 'refusedOnce' | 'denied' | 'provisional' | 'switchedOff';
   answersPrompt = true;

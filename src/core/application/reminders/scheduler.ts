@@ -4,7 +4,7 @@ import { replacePending, TEST_NOTICE_ID } from './replacePending';
 /** Long enough to lock the phone, which is the case worth testing. */
 export const TEST_DELAY_SECONDS = 10;
 
-export interface ScheduleStatus {
+interface ScheduleStatus {
   /** Missing until the system has first answered. */
   access?: NotificationAccess;
   /** What the system says it holds, soonest first. Missing until it has first been read. */
@@ -13,13 +13,11 @@ export interface ScheduleStatus {
   failed: boolean;
 }
 
-export interface ScheduleRequest {
+interface ScheduleRequest {
   soundNames: SoundNames;
   /** Called when the request's turn comes, so that it plans from the time then. */
   plan(now: number): Notice[];
 }
-
-export type ReminderScheduler = ReturnType<typeof createReminderScheduler>;
 
 /** The only writer of pending notifications: one job at a time, and the newest plan wins. */
 export function createReminderScheduler(notifier: Notifier, now: () => number) {

@@ -20,7 +20,7 @@ export interface PlannedReminder {
   isLast: boolean;
 }
 
-export interface PlanInputs {
+interface PlanInputs {
   choices: ReminderChoices;
   hasAdhan: boolean;
   zone: Zone;
