@@ -1,5 +1,7 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { manyBookmarks } from '../tests/support/manyBookmarks';
 import { expectAtTop, framesPass, searchField, verse } from './quranSupport';
 import { button, openApp, openTab, stored } from './support';
 
@@ -130,3 +132,22 @@ test('a verse is shared with its reference, or copied', async ({ page, context }
   await button(page, 'Share').click();
   await expect.poll(() => page.evaluate(() => window.shared ?? '')).toMatch(message);
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing serious in the ${colorScheme} theme`, async ({ page }) => {
+    async function expectAccessible() {
+      await framesPass(page, 30);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+    }
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await openApp(page, '/quran', manyBookmarks(3));
+    for (const name of ['Bookmarks', 'Al-Fatihah 1:2', 'Actions for verse 1:2', 'Edit the']) {
+      await button(page, name).waitFor();
+      await expectAccessible();
+      await button(page, name).click();
+    }
+    await page.getByLabel('Note (optional)').waitFor();
+    await expectAccessible();
+  });
+}

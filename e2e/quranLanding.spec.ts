@@ -74,6 +74,16 @@ for (const viewport of [
   });
 }
 
+test('a browser that does not anchor its scrolling lands as well', async ({ page }) => {
+  await watchFrames(page, '2:283');
+  await openApp(page, '/quran');
+  await page.addStyleTag({ content: '* { overflow-anchor: none !important }' });
+  await searchField(page).fill('2:283');
+  await searchField(page).press('Enter');
+  await expectStillLanding(page, '2:283');
+  await expect(verse(page, '2:282')).toBeAttached();
+});
+
 test('the opening of the surah is reached from a late verse', async ({ page }) => {
   await openApp(page, '/surah/2?ayah=255');
   await expectAtTop(page, '2:255');

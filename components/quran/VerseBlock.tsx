@@ -8,7 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useQuranTranslation } from '@/hooks/useQuranTranslation';
 import { useVerseBookmark } from '@/hooks/useVerseBookmark';
 import { useT } from '@/providers/LanguageProvider';
-import { verseReference, type VerseText } from '@/src/core/domain/quran/verses';
+import { verseReference, withPausesJoined, type VerseText } from '@/src/core/domain/quran/verses';
 
 interface Props {
   verse: VerseText;
@@ -41,7 +41,7 @@ export const VerseBlock = memo(function VerseBlock({ verse, reciting, onActions 
       tabIndex={-1}
       testID={`verse-${reference}`}
       onLongPress={showActions}
-      className={`select-none border-b border-line px-4 pb-5 pt-1 ${reciting ? 'bg-wash' : 'bg-page'}`}
+      className={`select-none border-b border-line px-4 pb-5 ${reciting ? 'bg-wash' : 'bg-page'}`}
     >
       <View className="flex-row items-center gap-2">
         <Txt variant="label" tone="accent" figures>
@@ -57,7 +57,9 @@ export const VerseBlock = memo(function VerseBlock({ verse, reciting, onActions 
           onPress={showActions}
         />
       </View>
-      <ArabicText size={30}>{verse.arabic}</ArabicText>
+      <ArabicText size={30} className="pt-2">
+        {withPausesJoined(verse.arabic)}
+      </ArabicText>
       <Txt variant="custom" className="pt-3 text-lg" {...spokenIn(language)}>
         {verse.translation}
       </Txt>

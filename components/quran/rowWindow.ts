@@ -1,4 +1,4 @@
-export interface RowWindowState {
+interface RowWindowState {
   /** The rows that are drawn. Every other row is an empty box of its height. */
   first: number;
   last: number;

@@ -8,6 +8,7 @@ import { transformSync } from 'esbuild';
 import { quranTextFrom } from '@/src/core/application/quran/quranText';
 import { SURAHS } from '@/src/core/domain/quran/surahs';
 import { translationFor, TRANSLATIONS } from '@/src/core/domain/quran/translations';
+import { withPausesJoined } from '@/src/core/domain/quran/verses';
 
 /** The index that the app bundles, with each asset as its path. */
 function shippedVolumes() {
@@ -44,6 +45,14 @@ test.each(TRANSLATIONS)('$id stands beside the right verses, unchanged', async (
   expect(shipped.map((verse) => `${verse.surah}:${verse.ayah} ${verse.translation}`)).toEqual(
     expected,
   );
+});
+
+test('drawing keeps each pause mark with its word, and changes nothing else', async () => {
+  for (const { arabic } of await everyVerse('en-saheeh')) {
+    const drawn = withPausesJoined(arabic);
+    expect(drawn).not.toMatch(/ \p{M}/u);
+    expect(drawn.replaceAll('\u00a0', ' ')).toBe(arabic);
+  }
 });
 
 test('opening any surah reads two small files', async () => {

@@ -38,3 +38,10 @@ export const opensWithBasmala = (surah: number) => surah !== 1 && surah !== 9;
 
 export const sameVerse = (a: VerseAddress, b: VerseAddress) =>
   a.surah === b.surah && a.ayah === b.ayah;
+
+/**
+ * For drawing only. A pause mark rides on the space before it, and where a line breaks at that space
+ * the mark is drawn on both lines. A no-break space keeps it with its word.
+ */
+export const withPausesJoined = (arabic: string) =>
+  arabic.replace(/ (?=[\u06d6-\u06dc])/g, '\u00a0');
