@@ -55,7 +55,7 @@ const Slot = memo(function Slot({ height, children }: PropsWithChildren<{ height
 });
 
 /**
- * A long column that opens exactly at any row. The rows above start as empty boxes of known height,
+ * A long column that opens exactly at any row. The rows above start as empty space of known height,
  * so the first frame needs no measuring, and the scroll view's own anchoring absorbs their real ones.
  * FlashList anchors in JavaScript, and loses its place at a row several screens tall, such as 2:282.
  */
@@ -84,6 +84,19 @@ export function ExactList({
     scroller.current?.scrollTo({ y: rows.offsetOf(follow), animated });
   }, [rows, follow, reducedMotion]);
 
+  const drawn = (row: number) => (
+    <Slot key={row}>
+      <DrawnRow rows={rows} row={row}>
+        {renderRow(row)}
+      </DrawnRow>
+    </Slot>
+  );
+  const slots = heights
+    ? heights.map((height, row) =>
+        row < first || row > last ? <Slot key={row} height={height} /> : drawn(row),
+      )
+    : Array.from({ length: last - first + 1 }, (_, index) => drawn(first + index));
+
   return (
     <AnchoredScroll
       scrollRef={scroller}
@@ -96,17 +109,8 @@ export function ExactList({
         onRowInView(rows.rowInView());
       }}
     >
-      {heights.map((height, row) =>
-        row < first || row > last ? (
-          <Slot key={row} height={height} />
-        ) : (
-          <Slot key={row}>
-            <DrawnRow rows={rows} row={row}>
-              {renderRow(row)}
-            </DrawnRow>
-          </Slot>
-        ),
-      )}
+      <Slot height={heights ? 0 : rows.startHeight} />
+      {slots}
       <Slot height={roomBelow} />
     </AnchoredScroll>
   );

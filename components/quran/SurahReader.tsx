@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { RecitationBar } from '@/components/recitation/RecitationBar';
 import { Button } from '@/components/ui/Button';
@@ -11,19 +10,18 @@ import { useReadingPosition } from '@/hooks/useReadingPosition';
 import { useRecitation } from '@/hooks/useRecitation';
 import { useSurahText } from '@/hooks/useSurahText';
 import { useT } from '@/providers/LanguageProvider';
-import { usePalette } from '@/providers/PaletteProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
 import type { Surah } from '@/src/core/domain/quran/surahs';
 import type { VerseAddress, VerseText } from '@/src/core/domain/quran/verses';
 
 import { NoteEditor } from './NoteEditor';
+import { SlowReadSpinner } from './SlowReadSpinner';
 import { VerseMenu } from './VerseMenu';
 import { VerseScroll } from './VerseScroll';
 
 export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number }) {
   const t = useT();
-  const palette = usePalette();
   const { text, failed, retry } = useSurahText(surah.number);
   // Verses measured in another face would all change height when this one arrives.
   const fontReady = useArabicFont();
@@ -57,11 +55,7 @@ export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number })
           onActions={setMenuVerse}
         />
       ) : (
-        <ActivityIndicator
-          aria-label={t('quran.reader.loading')}
-          color={palette.accent}
-          className="flex-1"
-        />
+        <SlowReadSpinner />
       )}
       <RecitationBar recitation={recitation} startAyah={position.ayah} />
       {menuVerse && (

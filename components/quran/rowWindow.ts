@@ -2,7 +2,8 @@ interface RowWindowState {
   /** The rows that are drawn. Every other row is an empty box of its height. */
   first: number;
   last: number;
-  heights: readonly number[];
+  /** Of every row. Until landing there are none, and one box stands for all that is above. */
+  heights?: readonly number[];
   /** Space after the last row, so that the row opened at can stand at the top. */
   roomBelow: number;
 }
@@ -43,7 +44,6 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
   let state: RowWindowState = {
     first: openAt,
     last: rowAt(viewHeight),
-    heights: guesses,
     roomBelow: openAt > 0 ? 2 * screenHeight : 0,
   };
 
@@ -59,7 +59,7 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
     // Trimmed only once the rows are measured: content that ends too soon pulls the view back.
     const roomNeeded = Math.max(0, viewHeight + INSIDE - heightOf(openAt));
     const roomBelow = sameRows && openAt > 0 ? roomNeeded : state.roomBelow;
-    if (sameRows && roomBelow === state.roomBelow) return;
+    if (sameRows && roomBelow === state.roomBelow && state.heights) return;
     state = { first, last, roomBelow, heights: [...heights] };
     listeners.forEach((listener) => listener());
   }
@@ -71,8 +71,11 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
 
   const offsetOf = (row: number) => (row > 0 ? heightOf(0, row) + INSIDE : 0);
 
+  const startOffset = offsetOf(openAt);
+
   return {
-    startOffset: offsetOf(openAt),
+    startOffset,
+    startHeight: heightOf(0, openAt),
     offsetOf,
     /** Lets the window grow, once the first frame is on screen. */
     land,
@@ -99,7 +102,7 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
     update,
     scrolled(offset: number) {
       top = walk(0, offset);
-      land();
+      if (landed || Math.abs(offset - startOffset) > INSIDE) land();
     },
   };
 }

@@ -40,10 +40,11 @@ describe('on a phone', () => {
 
   test.each([255, 282, 286])('the first commit is already scrolled to 2:%i', async (ayah) => {
     const { list } = await openAt(ayah);
-    const above = list
-      .findAll((node) => node.type === 'View' && node.props.collapsable === false)
-      .slice(0, ayah)
-      .reduce((sum, slot) => sum + StyleSheet.flatten(slot.props.style).height, 0);
+    const [space] = list.findAll(
+      (node) => node.type === 'View' && node.props.collapsable === false,
+    );
+    const above = StyleSheet.flatten(space.props.style).height;
+    expect(above).toBeGreaterThan(100 * ayah);
     expect(list.props.contentOffset.y).toBe(above + 1);
     expect(list.props.maintainVisibleContentPosition).toEqual({ minIndexForVisible: 0 });
     expect(drawn()[0]).toBe(ayah);
@@ -55,7 +56,7 @@ describe('on a phone', () => {
 
   test('reading through the surah keeps few verses drawn', async () => {
     const { list, onAyahInView } = await openAt(1);
-    for (let y = 0; y < 60_000; y += 1500) {
+    for (let y = 100; y < 60_000; y += 1500) {
       scrollTo(list, y);
       expect(drawn()).toContain(onAyahInView.mock.lastCall[0]);
       expect(drawn().length).toBeLessThan(25);

@@ -4,7 +4,7 @@ import { NOTE_CODE_UNIT_LIMIT, noteProblem } from '@/src/core/domain/quran/note'
 import { SURAHS } from '@/src/core/domain/quran/surahs';
 import { sameVerse, verseExists, type VerseAddress } from '@/src/core/domain/quran/verses';
 
-import { defineRecord } from '../storage/record';
+import { defineRecord, type StoredRecord } from '../storage/record';
 import type { RecordStore } from '../storage/recordStore';
 import { verseSchema } from './readerRecords';
 
@@ -28,19 +28,20 @@ const bookmarkSchema = z.extend(verseSchema, {
 
 export type VerseBookmark = z.infer<typeof bookmarkSchema>;
 
-const SHELVES = Array.from(
-  { length: Math.ceil(VERSES_BEFORE.at(-1)! / VERSES_PER_SHELF) },
-  (_, number) => {
-    const belongs = (verse: VerseAddress) => verseExists(verse) && shelfNumberOf(verse) === number;
-    return defineRecord({
-      key: `bookmarks/${number}`,
-      schema: z.array(bookmarkSchema.check(z.refine(belongs))),
-      initial: [],
-    });
-  },
-);
+const SHELF_COUNT = Math.ceil(VERSES_BEFORE.at(-1)! / VERSES_PER_SHELF);
+const records: StoredRecord<VerseBookmark[]>[] = [];
 
-export const shelfOf = (verse: VerseAddress) => SHELVES[shelfNumberOf(verse)]!;
+/** Defined on first use, as the reader needs few of them. */
+function shelfRecord(number: number) {
+  const belongs = (verse: VerseAddress) => verseExists(verse) && shelfNumberOf(verse) === number;
+  return (records[number] ??= defineRecord({
+    key: `bookmarks/${number}`,
+    schema: z.array(bookmarkSchema.check(z.refine(belongs))),
+    initial: [],
+  }));
+}
+
+export const shelfOf = (verse: VerseAddress) => shelfRecord(shelfNumberOf(verse));
 
 export const bookmarkAt = (store: RecordStore, verse: VerseAddress) =>
   store.get(shelfOf(verse)).find((bookmark) => sameVerse(bookmark, verse));
@@ -69,7 +70,9 @@ export function newestFirstReader(store: RecordStore) {
   let shelves: VerseBookmark[][] = [];
   let sorted: VerseBookmark[] = [];
   return () => {
-    const latest = SHELVES.map((shelf) => store.get(shelf));
+    const latest = Array.from({ length: SHELF_COUNT }, (_, number) =>
+      store.get(shelfRecord(number)),
+    );
     if (latest.some((shelf, number) => shelf !== shelves[number])) {
       shelves = latest;
       sorted = latest.flat().sort((a, b) => b.createdAt - a.createdAt);
