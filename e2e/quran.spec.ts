@@ -142,6 +142,8 @@ for (const colorScheme of ['light', 'dark']) {
     }
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await openApp(page, '/quran', manyBookmarks(3));
+    // In an empty field axe reads the field's own colour, which is not the placeholder's.
+    await searchField(page).fill('al');
     for (const name of ['Bookmarks', 'Al-Fatihah 1:2', 'Actions for verse 1:2', 'Edit the']) {
       await button(page, name).waitFor();
       await expectAccessible();

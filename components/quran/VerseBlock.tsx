@@ -40,6 +40,8 @@ export const VerseBlock = memo(function VerseBlock({ verse, reciting, onActions 
       accessible={false}
       tabIndex={-1}
       testID={`verse-${reference}`}
+      // On web the list's own scrolling would cancel the press. A moving finger still does.
+      cancelable={Platform.OS !== 'web'}
       onLongPress={showActions}
       className={`select-none border-b border-line px-4 pb-5 ${reciting ? 'bg-wash' : 'bg-page'}`}
     >
