@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Platform, Pressable, View, type TextProps } from 'react-native';
+import { Platform, TouchableWithoutFeedback, View, type TextProps } from 'react-native';
 
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -36,35 +36,38 @@ export const VerseBlock = memo(function VerseBlock({ verse, reciting, onActions 
   const showActions = () => onActions(verse);
   return (
     // Screen readers and keyboards reach the same actions through the button.
-    <Pressable
+    <TouchableWithoutFeedback
       accessible={false}
-      tabIndex={-1}
-      testID={`verse-${reference}`}
-      // On web the list's own scrolling would cancel the press. A moving finger still does.
-      cancelable={Platform.OS !== 'web'}
+      focusable={false}
+      // On web the list's own scrolling would cancel the press, and Pressable cannot refuse that.
+      rejectResponderTermination={Platform.OS === 'web'}
       onLongPress={showActions}
-      className={`select-none border-b border-line px-4 pb-5 ${reciting ? 'bg-wash' : 'bg-page'}`}
     >
-      <View className="flex-row items-center gap-2">
-        <Txt variant="label" tone="accent" figures>
-          {reference}
+      <View
+        testID={`verse-${reference}`}
+        className={`select-none border-b border-line px-4 pb-5 ${reciting ? 'bg-wash' : 'bg-page'}`}
+      >
+        <View className="flex-row items-center gap-2">
+          <Txt variant="label" tone="accent" figures>
+            {reference}
+          </Txt>
+          {bookmark && <Mark icon="bookmark" label={t('quran.verse.bookmarked')} />}
+          {reciting && <Mark icon="volume-2" label={t('quran.verse.reciting')} />}
+          <IconButton
+            icon="more-horizontal"
+            tone="muted"
+            label={t('quran.verse.actions', { verse: reference })}
+            className="-mr-2 ml-auto"
+            onPress={showActions}
+          />
+        </View>
+        <ArabicText size={30} className="pt-2">
+          {withPausesJoined(verse.arabic)}
+        </ArabicText>
+        <Txt variant="custom" className="pt-3 text-lg" {...spokenIn(language)}>
+          {verse.translation}
         </Txt>
-        {bookmark && <Mark icon="bookmark" label={t('quran.verse.bookmarked')} />}
-        {reciting && <Mark icon="volume-2" label={t('quran.verse.reciting')} />}
-        <IconButton
-          icon="more-horizontal"
-          tone="muted"
-          label={t('quran.verse.actions', { verse: reference })}
-          className="-mr-2 ml-auto"
-          onPress={showActions}
-        />
       </View>
-      <ArabicText size={30} className="pt-2">
-        {withPausesJoined(verse.arabic)}
-      </ArabicText>
-      <Txt variant="custom" className="pt-3 text-lg" {...spokenIn(language)}>
-        {verse.translation}
-      </Txt>
-    </Pressable>
+    </TouchableWithoutFeedback>
   );
 });
