@@ -2,6 +2,13 @@ import { existsSync } from 'node:fs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import en from './locales/en/common.json';
+import es from './locales/es/common.json';
+import fr from './locales/fr/common.json';
+import it from './locales/it/common.json';
+import pt from './locales/pt/common.json';
+import ru from './locales/ru/common.json';
+
 const TEAL = '#0F766E';
 const icon = (name: string) => `./generated/icons/${name}.png`;
 const sounds = ['adhan_notification', 'beep']
@@ -17,6 +24,13 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: icon('icon'),
+  // The reason that iOS shows when it asks for the location.
+  locales: Object.fromEntries(
+    Object.entries({ en, fr, es, ru, pt, it }).map(([language, { locationUse }]) => [
+      language,
+      { ios: { NSLocationWhenInUseUsageDescription: locationUse } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: 'app.prayerguide',
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -27,9 +41,19 @@ const config: ExpoConfig = {
     // A backup would carry the location off the phone.
     allowBackup: false,
     permissions: ['SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM'],
+    // The template and the libraries ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   web: { output: 'single', favicon: icon('favicon') },
   plugins: [
+    // First in the list runs last, after the notifications plugin has added its entitlement.
+    './plugins/withLocalRemindersOnly',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -44,6 +68,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
+        locationWhenInUsePermission: en.locationUse,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
