@@ -1,7 +1,15 @@
 // Writes the web app to dist/, or to the folder given.
-import { execSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 
-const folder = process.argv[2] ?? 'dist';
-execSync(`npx expo export -p web --output-dir ${folder}`, {
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+import { makeInstallable } from './web/installable';
+import { writeRoutePages } from './web/routePages';
+
+async function main(folder: string) {
+  const expo = [require.resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', folder];
+  execFileSync(process.execPath, expo, { stdio: ['ignore', 'ignore', 'inherit'] });
+  await makeInstallable(folder);
+  // After the worker's list is made: it answers every route with the one page.
+  writeRoutePages(folder);
+}
+
+void main(process.argv[2] ?? 'dist');
