@@ -34,16 +34,19 @@ function PrayerSection() {
     <Section icon="sun" title={t('settings.prayer')}>
       <Card rows>
         <Row
+          icon="map-pin"
           title={t('settings.location')}
           detail={place ? placeLabel(place, language) : t('common.setLocation')}
           onPress={() => router.push('/place')}
         />
         <Row
+          icon="clock"
           title={t('settings.times')}
           detail={calculationText(calculation, t)}
           onPress={() => router.push('/settings/times')}
         />
         <Row
+          icon="bell"
           title={t('settings.reminders')}
           detail={t('settings.remindersNote')}
           onPress={() => router.push('/settings/reminders')}
@@ -65,7 +68,7 @@ export function SettingsHome() {
 
       <Section icon="type" title={t('settings.display')}>
         <Card rows>
-          <Picker {...languageChoice} />
+          <Picker icon="globe" {...languageChoice} />
           <View className="gap-2 px-4 py-3">
             <Txt className="font-medium">{t('settings.theme.title')}</Txt>
             <Segmented

@@ -22,7 +22,7 @@ export function SunPathFigure({
   marked: TimeName;
 }) {
   const t = useT();
-  const { accent, card, outline, sun } = usePalette();
+  const { accent, card, outline } = usePalette();
   const curve = useMemo(() => sunCurve(day.date, site, WIDTH, CURVE_HEIGHT), [day.date, site]);
   return (
     <View className="gap-1">
@@ -33,7 +33,7 @@ export function SunPathFigure({
         style={{ aspectRatio: WIDTH / HEIGHT }}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          <Path d={curve.daylight} fill={sun} opacity={0.35} />
+          <Path d={curve.daylight} fill={accent} opacity={0.15} />
           <Line x2={WIDTH} y1={curve.horizon} y2={curve.horizon} stroke={outline} />
           <Path d={curve.line} fill="none" stroke={accent} strokeWidth={2} />
           {TIME_NAMES.map((name, index) => {
