@@ -44,6 +44,11 @@ module.exports = defineConfig([
             'CallExpression > MemberExpression > Identifier.property[name=/^get(Hours|Minutes|Date|Day|Month|FullYear|TimezoneOffset)$/]',
           message: 'Hermes keeps a stale zone offset after travel. Use the zone rules.',
         },
+        {
+          selector:
+            'JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/\\b(animate|transition)\\b/], TemplateElement[value.raw=/\\b(animate|transition)\\b/])',
+          message: 'These classes need Reanimated, which metro.config.js leaves out. Use Animated.',
+        },
       ],
     },
   },

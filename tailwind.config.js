@@ -11,6 +11,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives placeholders this grey.
+      gray: { 400: 'var(--muted)' },
       ...mapValues(PALETTES.light, (_, role) => `var(--${role})`),
     },
     // In points, so that a larger text size grows the text alone, as it does on phones.

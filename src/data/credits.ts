@@ -25,7 +25,7 @@ export const CREDITS = [
   },
   {
     id: 'places',
-    source: 'GeoNames',
+    source: 'GeoNames · Unicode CLDR',
     links: ['geonames.org', 'creativecommons.org/licenses/by/4.0'],
   },
   {

@@ -1,4 +1,11 @@
-const place = (name, country, lat, lon, timezone, elevation = 0) => ({
+const place = (
+  name: string,
+  country: string,
+  lat: number,
+  lon: number,
+  timezone: string,
+  elevation = 0,
+) => ({
   id: name,
   source: 'search',
   name,
