@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { WakeLock } from '@/src/core/application/prayer/wakeLock';
+import { randomId } from '@/src/core/domain/randomId';
 
 let holds = 0;
 
@@ -15,10 +16,4 @@ const wakeLock: WakeLock = {
   },
 };
 
-// A browser has no randomUUID on plain HTTP, and this id guards nothing.
-const newSessionId = () =>
-  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
-  );
-
-export const prayerServices = { wakeLock, newSessionId };
+export const prayerServices = { wakeLock, newSessionId: randomId };

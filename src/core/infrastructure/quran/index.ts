@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-
 import * as volumes from '@/generated/quran/volumes';
 import { quranTextFrom, type QuranText } from '@/src/core/application/quran/quranText';
+import { randomId } from '@/src/core/domain/randomId';
 
 import { readTextAsset } from '../assets/readTextAsset';
 import { shareText } from './shareText';
@@ -14,4 +13,4 @@ const quranText: QuranText = {
     (bundled ??= quranTextFrom(volumes, readTextAsset)).read(surah, translation),
 };
 
-export const quranServices = { quranText, shareText, newBookmarkId: () => randomUUID() };
+export const quranServices = { quranText, shareText, newBookmarkId: randomId };
