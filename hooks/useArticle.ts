@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { useLanguage } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
 import type { Block, Topic } from '@/src/core/domain/learn/article';
-import { readArticle } from '@/src/core/infrastructure/learn/readArticle';
 
 /** An article in the user's language, read from its asset when it is opened. */
 export function useArticle(topic: Topic) {
+  const { readArticle } = useServices();
   const language = useLanguage();
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ request: string; blocks?: Block[] }>();
@@ -19,7 +20,7 @@ export function useArticle(topic: Topic) {
     return () => {
       wanted = false;
     };
-  }, [topic, language, request]);
+  }, [readArticle, topic, language, request]);
 
   const loading = result?.request !== request;
   return {

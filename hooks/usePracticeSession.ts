@@ -5,15 +5,16 @@ import { sessionsRecord } from '@/src/core/application/prayer/records';
 import type { StepPlayer } from '@/src/core/application/prayer/stepPlayer';
 import type { PrayerOptions } from '@/src/core/domain/prayer/options';
 import { withSession, type PracticeSession } from '@/src/core/domain/prayer/sessions';
+import { randomId } from '@/src/core/domain/randomId';
 
 import { useRecord } from './useRecord';
 
 /** Stores the run under one id from its start and at every step, so no way of leaving loses it. */
 export function usePracticeSession(player: StepPlayer, { prayer, mode }: PrayerOptions) {
-  const { clock, newSessionId } = useServices();
+  const { clock } = useServices();
   const [sessions, updateSessions] = useRecord(sessionsRecord);
   const [begun] = useState<PracticeSession>(() => ({
-    id: newSessionId(),
+    id: randomId(),
     templateId: prayer,
     mode,
     startedAt: clock.now(),

@@ -20,6 +20,7 @@ import {
   noteProblem,
 } from '@/src/core/domain/quran/note';
 import { sameVerse, verseTitle, type VerseAddress } from '@/src/core/domain/quran/verses';
+import { randomId } from '@/src/core/domain/randomId';
 
 type Stage = 'editing' | 'asking' | 'discarding' | 'closing';
 
@@ -30,7 +31,7 @@ export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): v
   const t = useT();
   const toast = useToast();
   const store = useStore();
-  const { clock, newBookmarkId } = useServices();
+  const { clock } = useServices();
   const savedNote = useVerseBookmark(verse)?.note ?? '';
   const [drafts, setDrafts] = useRecord(noteDraftsRecord);
   const [note, setNote] = useState(
@@ -54,7 +55,7 @@ export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): v
   }
 
   function save() {
-    keepBookmark(store, { id: newBookmarkId(), surah, ayah, note, createdAt: clock.now() });
+    keepBookmark(store, { id: randomId(), surah, ayah, note, createdAt: clock.now() });
     toast(t('quran.note.saved'));
     close();
   }

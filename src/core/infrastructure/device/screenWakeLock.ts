@@ -1,11 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { WakeLock } from '@/src/core/application/prayer/wakeLock';
-import { randomId } from '@/src/core/domain/randomId';
 
 let holds = 0;
 
-const wakeLock: WakeLock = {
+export const screenWakeLock: WakeLock = {
   hold() {
     const tag = `prayer-${holds++}`;
     const held = activateKeepAwakeAsync(tag);
@@ -15,5 +14,3 @@ const wakeLock: WakeLock = {
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore);
   },
 };
-
-export const prayerServices = { wakeLock, newSessionId: randomId };
