@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { LinkedPrayer } from '@/components/prayer/PrayerRun';
+import { fakeAppState } from '@/tests/support/fakeAppState';
 import { fakeSounds } from '@/tests/support/fakeSounds';
 import { renderInApp } from '@/tests/support/renderInApp';
 
@@ -13,11 +13,7 @@ jest.mock('expo-router', () => ({
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function openAtTakbir() {
-  const listeners = [];
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.push(listener);
-    return { remove() {} };
-  });
+  const appBecomes = fakeAppState();
   const { sounds, played } = fakeSounds();
   const screenIs = { held: 0 };
   const wakeLock = { hold: () => (screenIs.held++, () => void screenIs.held--) };
@@ -29,7 +25,7 @@ async function openAtTakbir() {
     played,
     screenIs,
     unmount,
-    appBecomes: (state) => act(async () => listeners.forEach((listener) => listener(state))),
+    appBecomes,
     sessions: async () => JSON.parse(await storage.getItem('prayer-guide/practiceSessions')).data,
   };
 }
