@@ -16,20 +16,20 @@ export function useLocator() {
   const [locating, setLocating] = useState(false);
 
   async function locate(): Promise<'found' | NoFix> {
-    const searchedBefore = searchedPlace();
+    const searchedBefore = searchedAt();
     setLocating(true);
     const spot = await locateUser(position, naming);
     setLocating(false);
     // Someone who tired of waiting and picked a city keeps that city.
-    if (searchedPlace() !== searchedBefore) return 'found';
+    if (searchedAt() !== searchedBefore) return 'found';
     if (typeof spot === 'string') return spot;
     store.update(placeRecord, { ...spot, source: 'gps', updatedAt: clock.now() });
     return 'found';
   }
 
-  function searchedPlace() {
+  function searchedAt() {
     const place = store.get(placeRecord);
-    return place?.source === 'search' ? place : null;
+    return place?.source === 'search' ? place.updatedAt : undefined;
   }
 
   return { locate, locating };

@@ -4,6 +4,7 @@ import { AppState, Button } from 'react-native';
 import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { goBack } from '@/lib/goBack';
 import { useStore } from '@/providers/StoreProvider';
+import { placeRecord } from '@/src/core/application/places/placeRecord';
 import { preferencesRecord } from '@/src/core/application/preferences';
 import { renderInApp } from '@/tests/support/renderInApp';
 import { PLACES } from '@/tests/support/returningUser';
@@ -125,6 +126,21 @@ test('a late fix leaves the city that was chosen meanwhile', async () => {
   await pass(9000);
   expect(saved(storage)).toMatchObject({ source: 'search', lat: casablanca.lat });
   expect(goBack).toHaveBeenCalledTimes(1);
+});
+
+test('a fix is still saved when the old place is renamed while it is awaited', async () => {
+  let store;
+  function Probe() {
+    store = useStore();
+    return <PlaceScreen />;
+  }
+  const position = { fix: () => after(9000, casablanca) };
+  const cities = { nearestCity: async () => casablanca, zoneAt: async () => casablanca.timezone };
+  const { storage } = await renderInApp(<Probe />, { services: { cities, position } });
+  await press('Use my location');
+  await act(async () => store.update(placeRecord, (place) => ({ ...place, name: 'Londres' })));
+  await pass(9000);
+  expect(saved(storage)).toMatchObject({ source: 'gps', name: 'Casablanca' });
 });
 
 describe('the silent refresh', () => {
