@@ -29,8 +29,10 @@ export function useReminderArrivals(reschedule: () => void): AdhanOffer | undefi
   const [offered, setOffered] = useState<Notice['prayer']>();
 
   function offerAdhan({ prayer }: Notice) {
-    // Never before the time: people break their fast on it.
-    if (prayer && prayer.at <= clock.now() && clip(wholeAdhanClip(prayer.name))) setOffered(prayer);
+    if (!prayer || !clip(wholeAdhanClip(prayer.name))) return;
+    // People break their fast on it: never before the time, nor for a notice left from yesterday.
+    const since = clock.now() - prayer.at;
+    if (since >= 0 && since < OFFER_LASTS_MS) setOffered(prayer);
   }
 
   function ringInPage({ title, body, sound }: Notice) {

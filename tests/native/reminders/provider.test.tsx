@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
@@ -11,6 +11,7 @@ import { preferencesRecord } from '@/src/core/application/preferences';
 import { createReminderScheduler } from '@/src/core/application/reminders/scheduler';
 import { calculationRecord } from '@/src/core/application/times/calculationRecord';
 import { createSystemNotifier } from '@/src/core/infrastructure/reminders/systemNotifier';
+import { fakeAppState } from '@/tests/support/fakeAppState';
 import { fakeSounds } from '@/tests/support/fakeSounds';
 import { choosing } from '@/tests/support/reminderChoices';
 import { renderInApp } from '@/tests/support/renderInApp';
@@ -41,7 +42,7 @@ async function press(target) {
 }
 
 describe.each(MODELS)('%s', (_, os, apiLevel) => {
-  let phone, store, appStateListeners, uses24Hours;
+  let phone, store, turn, uses24Hours;
 
   function StoreProbe() {
     store = useStore();
@@ -76,7 +77,6 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     return { ...view, played };
   }
 
-  const turn = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
   async function comeBack() {
     await turn('active');
     await settle();
@@ -95,11 +95,7 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     phone = newPhone(os, apiLevel);
     phone.permission = 'granted';
     uses24Hours = true;
-    appStateListeners = new Set();
-    AppState.addEventListener = (_, listener) => {
-      appStateListeners.add(listener);
-      return { remove: () => appStateListeners.delete(listener) };
-    };
+    turn = fakeAppState();
   });
 
   test('asks on the first bell, then sets a week and stores its ids', async () => {
@@ -210,6 +206,14 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     phone.now += 10 * 60_000;
     await tapLast();
     expect(screen.getByText(WHOLE_ADHAN)).toBeVisible();
+  });
+
+  test("a tap on yesterday's reminder does not offer its adhan in today's fast", async () => {
+    await start({ maghrib: {} });
+    await ringNext();
+    phone.now += 23 * 3_600_000;
+    await tapLast();
+    expect(screen.queryByText(WHOLE_ADHAN)).toBeNull();
   });
 
   test('a build without the recording beeps, says so and offers no adhan', async () => {
