@@ -1,14 +1,16 @@
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { noticeFor, soundNamesIn } from '@/lib/reminderWording';
 import { useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { useStore } from '@/providers/StoreProvider';
 import { usePrayerTimes } from '@/providers/TimesProvider';
 import { remindersRecord, withScheduledIds } from '@/src/core/application/reminders/record';
 import { planReminders } from '@/src/core/domain/reminders/plan';
 
 import { useClockFormat } from './useClockFormat';
+import { useObserved } from './useObserved';
 import { useOnErase } from './useOnErase';
 import { useRecord } from './useRecord';
 
@@ -18,11 +20,12 @@ const SETTLE_MS = 250;
 /** Keeps what the system has pending equal to the plan. */
 export function useReminderSchedule(hasAdhan: boolean) {
   const { reminderScheduler: scheduler } = useServices();
+  const store = useStore();
   const t = useT();
   const times = usePrayerTimes();
   const formatClock = useClockFormat();
   const [choices, update] = useRecord(remindersRecord);
-  const status = useSyncExternalStore(scheduler.watch, scheduler.getStatus);
+  const status = useObserved(scheduler.status);
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function stopWaiting() {
@@ -44,6 +47,7 @@ export function useReminderSchedule(hasAdhan: boolean) {
 
   function reschedule() {
     stopWaiting();
+    if (store.isClosed()) return;
     void scheduler.reschedule({ soundNames: soundNamesIn(t, hasAdhan), plan });
   }
   const rescheduleWithLatest = useEffectEvent(reschedule);
@@ -69,10 +73,8 @@ export function useReminderSchedule(hasAdhan: boolean) {
     if (pending) update((reminders) => withScheduledIds(reminders, pending));
   }, [pending, update]);
 
-  useOnErase(() => {
-    stopWaiting();
-    return scheduler.erase();
-  });
+  // After an erase that fails the bells are still on, so their reminders are set again.
+  useOnErase(scheduler.erase, reschedule);
 
   return { status, blocked, reschedule };
 }

@@ -17,6 +17,8 @@ export function StoreProvider({ children }: PropsWithChildren) {
     if (!opened) void openRecordStore(storage).then(setOpened);
   }, [opened, storage]);
 
+  useEffect(() => opened && storage.watchOthers?.(opened.adopt), [opened, storage]);
+
   const store = useMemo(
     () => opened && { ...opened, erase: () => opened.erase().then(() => setOpened(undefined)) },
     [opened],

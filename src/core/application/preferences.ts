@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { LANGUAGES } from '../domain/language';
+import { instantSchema } from '../domain/schemas';
 import { defineRecord } from './storage/record';
 
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
@@ -11,7 +12,7 @@ export const preferencesRecord = defineRecord({
     /** Null follows the device. */
     language: z.nullable(z.enum(LANGUAGES)),
     theme: z.enum(THEME_CHOICES),
-    disclaimerAcceptedAt: z.nullable(z.number()),
+    disclaimerAcceptedAt: z.nullable(instantSchema),
   }),
   initial: { language: null, theme: 'system', disclaimerAcceptedAt: null },
 });

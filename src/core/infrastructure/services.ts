@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { DeviceClock } from '../application/device';
 import { createReminderScheduler } from '../application/reminders/scheduler';
-import type { KeyValueStorage } from '../application/storage/recordStore';
 import { createDeviceAudio } from './audio/deviceAudio';
+import { deviceStorage } from './device/deviceStorage';
 import { screenWakeLock } from './device/screenWakeLock';
 import { systemRegion } from './device/systemRegion';
 import { readArticle } from './learn/readArticle';
@@ -20,13 +19,12 @@ import { staticHost } from './recitation/staticHost';
 import { createSystemNotifier } from './reminders/systemNotifier';
 
 const clock: DeviceClock = { now: () => Date.now() };
-const storage: KeyValueStorage = AsyncStorage;
 const notifier = createSystemNotifier();
 
 /** Built at start-up, so each service leaves its data and its I/O until it is first called. */
 export const deviceServices = {
   clock,
-  storage,
+  storage: deviceStorage,
   region: systemRegion,
   wakeLock: screenWakeLock,
 

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import * as z from 'zod/mini';
 
 import { mosqueRecord } from '@/src/core/application/mosque/mosqueRecord';
@@ -17,9 +19,14 @@ import { KEY_PREFIX, openRecordStore } from '@/src/core/application/storage/reco
 import { calculationRecord } from '@/src/core/application/times/calculationRecord';
 import { clockAnswerRecord } from '@/src/core/application/times/localClock';
 import { offersRecord, otherRowsRecord } from '@/src/core/application/times/todayRecords';
+import {
+  OUT_OF_RANGE,
+  RELEASED,
+  RELEASED_TEXTS as TEXTS,
+  textWith,
+  withValue,
+} from '@/tests/support/damagedData';
 import { memoryStorage } from '@/tests/support/memoryStorage';
-
-import released from './storedVersion1.json';
 
 const RECORDS = [
   mosqueRecord,
@@ -38,10 +45,7 @@ const RECORDS = [
   offersRecord,
   otherRowsRecord,
 ];
-const TEXTS = Object.fromEntries(
-  Object.entries(released).map(([key, value]) => [key, JSON.stringify(value)]),
-);
-const dataOf = (record) => released[KEY_PREFIX + record.key].data;
+const dataOf = (record) => RELEASED[record.key];
 const DAMAGE = {
   truncated: (text) => text.slice(0, -5),
   'of the wrong type': () => '{"version":1,"data":7}',
@@ -54,28 +58,107 @@ test('the released format opens whole', async () => {
   expect(store.takeTroubles()).toEqual([]);
 });
 
+test('every record in the source is among those tested here', () => {
+  const sources = ['app', 'components', 'hooks', 'lib', 'providers', 'src'].flatMap((folder) =>
+    readdirSync(folder, { recursive: true })
+      .filter((file) => /\.tsx?$/.test(file))
+      .map((file) => readFileSync(`${folder}/${file}`, 'utf8')),
+  );
+  expect(sources.join('').match(/\bdefineRecord[<(]/g)).toHaveLength(RECORDS.length);
+  const keys = RECORDS.map(({ key }) => key).sort();
+  expect(Object.keys(RELEASED).sort()).toEqual(keys);
+  expect(Object.keys(OUT_OF_RANGE).sort()).toEqual(keys);
+});
+
+/** What a damaged text reads as. It must be told, set aside, and cost no other record. */
+async function readDamaged(record, damaged) {
+  const storage = memoryStorage({ ...TEXTS, [KEY_PREFIX + record.key]: damaged });
+  const store = await openRecordStore(storage);
+  const others = RECORDS.filter((one) => one !== record);
+  const value = store.get(record);
+  expect(others.map(store.get)).toEqual(others.map(dataOf));
+  expect(store.takeTroubles()).toEqual(['damaged']);
+  store.update(record, dataOf(record));
+  await store.save();
+  expect(storage.entries.get(`${KEY_PREFIX}set-aside/${record.key}/1`)).toBe(damaged);
+  return value;
+}
+
+const pathsIn = (data) =>
+  Object.entries(typeof data === 'object' ? (data ?? {}) : {}).flatMap(([step, value]) => [
+    step,
+    ...pathsIn(value).map((rest) => `${step}.${rest}`),
+  ]);
+
 describe.each(Object.entries(DAMAGE))('a value %s', (_, damage) => {
-  test.each(RECORDS)('$key is set aside, and the rest survives', async (record) => {
-    const key = KEY_PREFIX + record.key;
-    const damaged = damage(TEXTS[key]);
-    const storage = memoryStorage({ ...TEXTS, [key]: damaged });
-    const store = await openRecordStore(storage);
-    expect(RECORDS.map(store.get)).toEqual(
-      RECORDS.map((one) => (one === record ? one.initial : dataOf(one))),
-    );
-    expect(store.takeTroubles()).toEqual(['damaged']);
-    store.update(record, dataOf(record));
-    await store.save();
-    expect(storage.entries.get(`${KEY_PREFIX}set-aside/${record.key}/1`)).toBe(damaged);
+  test.each(RECORDS)('$key goes back to its initial value', async (record) => {
+    const damaged = damage(TEXTS[KEY_PREFIX + record.key]);
+    expect(await readDamaged(record, damaged)).toEqual(record.initial);
   });
 });
 
-test('a field out of range costs only that field', () => {
-  const good = dataOf(calculationRecord);
-  const data = { ...good, adjustments: { ...good.adjustments, fajr: 99, isha: 5 } };
-  expect(decodeRecord(calculationRecord, JSON.stringify({ version: 1, data }))).toEqual({
-    whole: false,
-    value: { ...good, adjustments: { ...good.adjustments, isha: 5 } },
+describe.each(RECORDS)('$key', (record) => {
+  test.each(OUT_OF_RANGE[record.key])('out of range at "%s"', async (path, bad, changes) => {
+    const expected = Object.entries(changes).reduce(
+      (data, [where, value]) => withValue(data, where, value),
+      dataOf(record),
+    );
+    expect(await readDamaged(record, textWith(record.key, path, bad))).toEqual(expected);
+  });
+
+  test('no field lets a value of the wrong type through', async () => {
+    for (const path of pathsIn(dataOf(record))) {
+      const value = await readDamaged(record, textWith(record.key, path, [['wrong']]));
+      expect(JSON.stringify(value)).not.toContain('wrong');
+    }
+  });
+});
+
+test('a field that a newer version added is set aside before it is written over', async () => {
+  const text = textWith('calculation', 'adjustments.imsak', 5);
+  expect(await readDamaged(calculationRecord, text)).toEqual(dataOf(calculationRecord));
+});
+
+test('a value that cannot be read, or copied aside, is never written over', async () => {
+  const texts = { ...TEXTS, [`${KEY_PREFIX}other-rows`]: '{' };
+  const storage = memoryStorage(texts);
+  const { getItem, setItem } = storage;
+  storage.getItem = (key) => (key.endsWith('place') ? Promise.reject(new Error()) : getItem(key));
+  storage.setItem = (key, text) =>
+    key.includes('set-aside') ? Promise.reject(new Error()) : setItem(key, text);
+  const store = await openRecordStore(storage);
+  store.update(placeRecord, { ...dataOf(placeRecord), name: 'Elsewhere' });
+  store.update(otherRowsRecord, ['imsak']);
+  await store.save();
+  expect(store.takeTroubles().sort()).toEqual(['damaged', 'unreadable', 'unsaved']);
+  expect(Object.fromEntries(storage.entries)).toEqual(texts);
+});
+
+describe('with a second browser tab', () => {
+  async function twoTabs() {
+    const storage = memoryStorage(TEXTS);
+    const [first, second] = [await openRecordStore(storage), await openRecordStore(storage)];
+    RECORDS.forEach(second.get);
+    return { storage, first, second };
+  }
+
+  test("a change builds on the other tab's", async () => {
+    const { storage, first, second } = await twoTabs();
+    const key = `${KEY_PREFIX}other-rows`;
+    first.update(otherRowsRecord, (rows) => [...rows, 'imsak']);
+    await first.save();
+    second.adopt(key, storage.entries.get(key));
+    second.adopt('another-app', null);
+    second.update(otherRowsRecord, (rows) => [...rows, 'lastThird']);
+    await second.save();
+    expect(JSON.parse(storage.entries.get(key)).data).toEqual(['duha', 'imsak', 'lastThird']);
+  });
+
+  test('an erase in the other tab leaves nothing to write back', async () => {
+    const { first, second } = await twoTabs();
+    await first.erase();
+    second.adopt(`${KEY_PREFIX}offers`, null);
+    expect(RECORDS.map(second.get)).toEqual(RECORDS.map(({ initial }) => initial));
   });
 });
 

@@ -2,7 +2,7 @@ import { createDownloads } from '@/src/core/application/recitation/downloads';
 import { downloadFolder } from '@/src/core/infrastructure/recitation/downloadFolder';
 import { staticHost } from '@/src/core/infrastructure/recitation/staticHost';
 
-import { disk } from './fakeFileSystem';
+import { Directory, disk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 
@@ -156,4 +156,15 @@ test('erasing while the timings are on their way writes nothing afterwards', asy
   downloads.removeAll();
   await pass();
   expect([entry(), disk.names(), disk.folders.size]).toEqual([undefined, [], 0]);
+});
+
+test('when deleting everything fails, the transfer that it ended can be tried again', async () => {
+  (await start()).send(400);
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('Busy');
+  });
+  expect(downloads.removeAll).toThrow('Busy');
+  expect(entry()).toMatchObject({ state: 'failed' });
+  await downloadWhole();
+  expect(entry()).toMatchObject({ state: 'cached' });
 });

@@ -54,7 +54,7 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     await apply(hourly(5));
     await apply(hourly(3, 60_000));
     expect(armed()).toEqual(instants(hourly(3, 60_000)));
-    expect(scheduler.getStatus()).toMatchObject({ pending: hourly(3, 60_000), failed: false });
+    expect(scheduler.status.get()).toMatchObject({ pending: hourly(3, 60_000), failed: false });
   });
 
   test('keeps the soonest within 64, the test reminder included', async () => {
@@ -79,7 +79,7 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     phone.intercept = (call) => call === 'schedule' && phone.advanceTo(phone.now + 600);
     await apply(hourly(2));
     expect(phone.shown.map(({ id }) => id)).toEqual(['n0']);
-    expect(scheduler.getStatus().failed).toBe(false);
+    expect(scheduler.status.get().failed).toBe(false);
   });
 
   test('the newest of rapid changes wins, and those between are never planned', async () => {
@@ -112,10 +112,10 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     failOn('schedule', 'n1');
     await apply(moved);
     expect(armed()).toEqual([moved[0]?.at, moved[2]?.at]);
-    expect(scheduler.getStatus().failed).toBe(true);
+    expect(scheduler.status.get().failed).toBe(true);
     failOn('nothing');
     await apply(moved);
-    expect(scheduler.getStatus()).toMatchObject({ failed: false, pending: moved });
+    expect(scheduler.status.get()).toMatchObject({ failed: false, pending: moved });
   });
 
   test.each(['permissions', 'channel', 'list', 'cancel'])(
@@ -139,7 +139,7 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
       },
     });
     expect(armed()).toEqual([]);
-    expect(scheduler.getStatus().failed).toBe(true);
+    expect(scheduler.status.get().failed).toBe(true);
   });
 
   test('the test reminder survives a reschedule', async () => {
@@ -161,7 +161,7 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
     release();
     await Promise.all(all);
     expect([phone.requests.size, phone.alarms.size, phone.shown.length]).toEqual([0, 0, 0]);
-    expect(scheduler.getStatus().pending).toEqual([]);
+    expect(scheduler.status.get().pending).toEqual([]);
   });
 
   test('a prompt answered after an erase turns nothing on', async () => {

@@ -130,14 +130,14 @@ describe.each(MODELS)('%s', (_, os, apiLevel) => {
       await Promise.all(runs);
 
       const due = expected();
-      if (scheduler.getStatus().failed) {
+      if (scheduler.status.get().failed) {
         seen.failures++;
         expect(due).toEqual(expect.arrayContaining(armed()));
         phone.intercept = () => {};
         await reschedule();
       }
       expect(byId(armed())).toEqual(byId(due));
-      expect(scheduler.getStatus().pending?.map(({ at }) => at)).toEqual(due.map(({ at }) => at));
+      expect(scheduler.status.get().pending?.map(({ at }) => at)).toEqual(due.map(({ at }) => at));
       const today = wallClock(phone.now, SITES[user.place].zone).date;
       if (due.some(({ id }) => id === `${addDays(today, -1)}-isha`)) seen.ishaAfterMidnight++;
 

@@ -8,7 +8,7 @@ import { defineRecord } from '../storage/record';
 
 const draftDaySchema = z.object({
   date: z.string().check(z.refine(isSupportedDate)),
-  texts: z.object(perTime(() => z.string().check(z.maxLength(LONGEST_TYPED_TIME)))),
+  texts: z.object(perTime(() => z.catch(z.string().check(z.maxLength(LONGEST_TYPED_TIME)), ''))),
 });
 
 /** One date of a mosque's timetable, as typed. */

@@ -1,10 +1,11 @@
+import { HOUR } from '../../domain/calendar/civilDate';
 import type { Place } from '../../domain/places/place';
 import { distanceKm } from '../../domain/places/point';
 import { withDeadline } from './deadline';
 import { spotAt, type Naming, type Spot } from './naming';
 import { FIX_TIMEOUT_MS, type NoFix, type PositionSource } from './sources';
 
-const STALE_AFTER_MS = 6 * 3_600_000;
+const STALE_AFTER_MS = 6 * HOUR;
 const MOVED_KM = 5;
 
 /** Where the user is, asking for permission if need be. Never rejects. */

@@ -4,6 +4,7 @@ import { isAyah, type PhraseKey } from '../../domain/prayer/phrases';
 import { withSahw } from '../../domain/prayer/sahw';
 import type { Step } from '../../domain/prayer/steps';
 import type { AudioServices, PlaybackOutcome } from '../audio/soundPlayer';
+import { observed } from '../observed';
 import { silence, type Pausable } from './silence';
 
 export interface PlayerState {
@@ -40,7 +41,6 @@ export const isPlayable = (step: Step, mode: Mode) =>
 
 /** Walks through steps with their sound. It begins paused on the first. */
 export function createStepPlayer({ mode, audio, arabicOf, ...setup }: PlayerSetup) {
-  const listeners = new Set<() => void>();
   let state: PlayerState = {
     steps: setup.steps,
     index: 0,
@@ -50,6 +50,7 @@ export function createStepPlayer({ mode, audio, arabicOf, ...setup }: PlayerSetu
     stepsDone: 0,
     take: 0,
   };
+  const shown = observed(state);
   let current: Pausable | undefined;
   let recordingsFailed = false;
   let warned = false;
@@ -57,7 +58,7 @@ export function createStepPlayer({ mode, audio, arabicOf, ...setup }: PlayerSetu
 
   function change(changes: Partial<PlayerState>) {
     state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    shown.set(state);
   }
 
   function enter(index: number, paused = state.status === 'paused') {
@@ -150,11 +151,8 @@ export function createStepPlayer({ mode, audio, arabicOf, ...setup }: PlayerSetu
   }
 
   return {
-    getState: () => state,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState: shown.get,
+    subscribe: shown.subscribe,
     play() {
       if (state.status === 'playing') return;
       if (!current) return repeat();

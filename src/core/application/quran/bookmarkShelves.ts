@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
-import { NOTE_CODE_UNIT_LIMIT, noteProblem } from '@/src/core/domain/quran/note';
+import { noteProblem } from '@/src/core/domain/quran/note';
 import { SURAHS } from '@/src/core/domain/quran/surahs';
 import { sameVerse, verseExists, type VerseAddress } from '@/src/core/domain/quran/verses';
+import { savedAtSchema } from '@/src/core/domain/schemas';
 
 import { defineRecord, type StoredRecord } from '../storage/record';
 import type { RecordStore } from '../storage/recordStore';
@@ -22,8 +23,8 @@ const shelfNumberOf = ({ surah, ayah }: VerseAddress) =>
 
 const bookmarkSchema = z.extend(verseSchema, {
   id: z.string(),
-  note: z.optional(z.string().check(z.maxLength(NOTE_CODE_UNIT_LIMIT))),
-  createdAt: z.number(),
+  note: z.catch(z.optional(z.string().check(z.refine((note) => !noteProblem(note)))), undefined),
+  createdAt: savedAtSchema,
 });
 
 export type VerseBookmark = z.infer<typeof bookmarkSchema>;

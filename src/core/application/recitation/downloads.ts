@@ -1,8 +1,8 @@
 import { startWatchdog } from '@/src/core/application/audio/watchdog';
+import { observed } from '@/src/core/application/observed';
 import { trackPath, type Track } from '@/src/core/domain/recitation/reciters';
 
 import { fileNameOf, sweepDownloads, wholeDownload } from './downloadedFiles';
-import { observed } from './observed';
 import { streamOf, type DownloadFolder, type RecitationHost } from './sources';
 
 const STALL_SECONDS = 20;
@@ -78,9 +78,12 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     }
   }
 
-  for (const { track, bytes } of sweepDownloads(folder)) {
-    show(track, bytes ? { state: 'cached', bytes } : { state: 'failed', fault: 'transfer' });
+  function showFolder() {
+    for (const { track, bytes } of sweepDownloads(folder)) {
+      show(track, bytes ? { state: 'cached', bytes } : { state: 'failed', fault: 'transfer' });
+    }
   }
+  showFolder();
 
   return {
     entries,
@@ -106,8 +109,13 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     removeAll() {
       transfers.forEach((controller) => controller.abort());
       transfers.clear();
-      folder.removeAll();
       entries.set({});
+      try {
+        folder.removeAll();
+      } catch (error) {
+        showFolder();
+        throw error;
+      }
     },
 
     /** The downloaded track. One that has since been lost or damaged turns to failed. */

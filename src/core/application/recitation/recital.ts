@@ -1,7 +1,7 @@
 import type { Playback, PlayOptions, SoundPlayer } from '@/src/core/application/audio/soundPlayer';
+import { observed } from '@/src/core/application/observed';
 import { ayahAtSecond, type VerseTimings } from '@/src/core/domain/recitation/timings';
 
-import { observed } from './observed';
 import type { TimedSound } from './sources';
 
 interface RecitalState {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_MINUTES_BEFORE, REMINDER_SOUNDS } from '../../domain/reminders/reminder';
+import { integerIn } from '../../domain/schemas';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/times/names';
 import { defineRecord } from '../storage/record';
 import type { Notice } from './notifier';
@@ -8,7 +9,7 @@ import type { Notice } from './notifier';
 const reminderSchema = z.object({
   enabled: z.boolean(),
   sound: z.enum(REMINDER_SOUNDS),
-  offsetMin: z.int().check(z.gte(0), z.lte(MAX_MINUTES_BEFORE)),
+  offsetMin: integerIn({ min: 0, max: MAX_MINUTES_BEFORE }),
   scheduledIds: z.array(z.string()),
 });
 

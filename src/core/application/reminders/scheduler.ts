@@ -1,3 +1,4 @@
+import { observed } from '../observed';
 import type { Notice, NotificationAccess, Notifier, SoundNames } from './notifier';
 import { replacePending, TEST_NOTICE_ID } from './replacePending';
 
@@ -21,16 +22,12 @@ interface ScheduleRequest {
 
 /** The only writer of pending notifications: one job at a time, and the newest plan wins. */
 export function createReminderScheduler(notifier: Notifier, now: () => number) {
-  const watchers = new Set<() => void>();
-  let status: ScheduleStatus = { failed: false };
+  const status = observed<ScheduleStatus>({ failed: false });
   let queue: Promise<unknown> = Promise.resolve();
   let newestRequest = 0;
   let erasures = 0;
 
-  function report(change: Partial<ScheduleStatus>) {
-    status = { ...status, ...change };
-    watchers.forEach((watcher) => watcher());
-  }
+  const report = (change: Partial<ScheduleStatus>) => status.set({ ...status.get(), ...change });
 
   function inTurn<T>(job: () => Promise<T>): Promise<T> {
     const result = queue.then(job);
@@ -60,12 +57,7 @@ export function createReminderScheduler(notifier: Notifier, now: () => number) {
   }
 
   return {
-    getStatus: () => status,
-
-    watch(watcher: () => void) {
-      watchers.add(watcher);
-      return () => void watchers.delete(watcher);
-    },
+    status,
 
     /** Never rejects: a failure shows in the status. */
     reschedule(request: ScheduleRequest): Promise<void> {

@@ -44,7 +44,8 @@ function salvage<T>({ schema, initial }: StoredRecord<T>, stored: unknown) {
   let data = stored;
   for (let repairs = 0; repairs <= MOST_REPAIRS; repairs++) {
     const result = schema.safeParse(data);
-    if (result.success) return { value: result.data, whole: repairs === 0 };
+    if (result.success)
+      return { value: result.data, whole: !repairs && holdsAll(result.data, stored) };
     data = withoutFault(data, initial, result.error.issues[0]?.path ?? []);
   }
   return { value: initial, whole: false };
@@ -53,9 +54,22 @@ function salvage<T>({ schema, initial }: StoredRecord<T>, stored: unknown) {
 const isObject = (value: unknown): value is Record<PropertyKey, unknown> =>
   typeof value === 'object' && value !== null;
 
+/** A schema drops the fields that it does not know, and replaces those under `z.catch`, silently. */
+const holdsAll = (read: unknown, stored: unknown): boolean =>
+  isObject(read) && isObject(stored)
+    ? Object.keys(stored).every((key) => holdsAll(read[key], stored[key]))
+    : read === stored;
+
+/** An object that breaks a rule across its fields may only lack one, such as a bad one just dropped. */
+function completed(data: unknown, initial: unknown) {
+  if (!isObject(data) || !isObject(initial) || Array.isArray(data)) return initial;
+  return Object.keys(initial).some((key) => !(key in data)) ? { ...initial, ...data } : initial;
+}
+
 /** Drops the bad item of a list, or puts a bad field back to its initial value. */
 function withoutFault(data: unknown, initial: unknown, [step, ...rest]: PropertyKey[]): unknown {
-  if (step === undefined || !isObject(data)) return initial;
+  if (step === undefined) return completed(data, initial);
+  if (!isObject(data)) return initial;
   if (Array.isArray(data)) return data.filter((_, index) => index !== step);
   if (isObject(initial) && step in initial) {
     const repaired = withoutFault(data[step], initial[step], rest);

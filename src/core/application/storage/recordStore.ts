@@ -5,6 +5,15 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
+  /** Tells of what a browser's other tabs write. The key is null when all is cleared at once. */
+  watchOthers?(onChange: (key: string | null, text: string | null) => void): () => void;
+}
+
+/** A part of the app that holds data outside the store. */
+interface Eraser {
+  cleanUp(): unknown;
+  /** The erase has failed, and the app goes on with the data that it had. */
+  resume(): void;
 }
 
 export type StorageTrouble = 'damaged' | 'unreadable' | 'unsaved';
@@ -37,12 +46,12 @@ export async function openRecordStore(storage: KeyValueStorage) {
   const texts = await readAll(storage).catch(() => undefined);
   const values = new Map<string, unknown>();
   const listeners = new Set<() => void>();
-  const cleanUps = new Set<() => unknown>();
+  const erasers = new Set<Eraser>();
   const troubles = new Set<StorageTrouble>();
   // In order of arrival, so a damaged value is copied aside before its key is written again.
   const unsaved = new Map<string, () => string>();
   let writing = Promise.resolve();
-  let erased = false;
+  let closed = false;
 
   const announce = () => listeners.forEach((listener) => listener());
   const isUnreadable = (key: string) => !texts || texts.get(key) instanceof Error;
@@ -56,7 +65,7 @@ export async function openRecordStore(storage: KeyValueStorage) {
   function save() {
     writing = writing.then(async () => {
       for (const [key, encode] of unsaved) {
-        if (erased) return;
+        if (closed) return;
         try {
           await storage.setItem(KEY_PREFIX + key, encode());
           if (unsaved.get(key) === encode) unsaved.delete(key);
@@ -73,6 +82,7 @@ export async function openRecordStore(storage: KeyValueStorage) {
     let copy = 1;
     const keyOfCopy = () => `${SET_ASIDE}${key}/${copy}`;
     for (; texts?.has(keyOfCopy()); copy++) if (texts.get(keyOfCopy()) === text) return;
+    texts?.set(keyOfCopy(), text);
     unsaved.set(keyOfCopy(), () => text);
     report('damaged');
     void save();
@@ -98,7 +108,7 @@ export async function openRecordStore(storage: KeyValueStorage) {
     update<T>(record: StoredRecord<T>, change: Change<T>) {
       const current = get(record);
       const next = typeof change === 'function' ? (change as (current: T) => T)(current) : change;
-      if (erased || next === current) return;
+      if (closed || next === current) return;
       values.set(record.key, next);
       if (isUnreadable(record.key)) report('unsaved');
       else unsaved.set(record.key, () => encodeRecord(record, next));
@@ -108,6 +118,20 @@ export async function openRecordStore(storage: KeyValueStorage) {
 
     /** Writes whatever is still unsaved; a failure is reported as trouble. */
     save,
+
+    /** Takes over another tab's change, which the next write from here would otherwise undo. */
+    adopt(storedKey: string | null, text: string | null) {
+      if (storedKey !== null && !storedKey.startsWith(KEY_PREFIX)) return;
+      if (storedKey === null || text === null) {
+        // Only an erase removes a key, so the others are about to go too.
+        [texts, values, unsaved].forEach((held) => held?.clear());
+      } else {
+        const key = storedKey.slice(KEY_PREFIX.length);
+        texts?.set(key, text);
+        if (!unsaved.has(key)) values.delete(key);
+      }
+      announce();
+    },
 
     subscribe(listener: () => void) {
       listeners.add(listener);
@@ -121,21 +145,26 @@ export async function openRecordStore(storage: KeyValueStorage) {
       return taken;
     },
 
-    onErase(cleanUp: () => unknown) {
-      cleanUps.add(cleanUp);
-      return () => void cleanUps.delete(cleanUp);
+    /** From the start of an erase, and for good unless it fails. */
+    isClosed: () => closed,
+
+    onErase(eraser: Eraser) {
+      erasers.add(eraser);
+      return () => void erasers.delete(eraser);
     },
 
     /** Removes everything and closes the store, so that a late write can't bring anything back. */
     async erase() {
-      erased = true;
-      const outcomes = await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp()));
+      closed = true;
+      const outcomes = await Promise.allSettled([...erasers].map(async (one) => one.cleanUp()));
       await writing;
       try {
         if (outcomes.some(({ status }) => status === 'rejected')) throw new Error('Not erased');
         await storage.multiRemove(await ownKeys(storage));
       } catch (error) {
-        erased = false;
+        closed = false;
+        erasers.forEach((one) => one.resume());
+        void save();
         throw error;
       }
     },

@@ -1,13 +1,21 @@
 import * as z from 'zod/mini';
 
 import type { Zone } from '../../domain/calendar/zones';
+import { zoneNameSchema } from '../../domain/places/place';
+import { integerIn } from '../../domain/schemas';
 import { defineRecord } from '../storage/record';
+
+const MINUTES_A_DAY = 24 * 60;
 
 /** Which clock is right, for as long as the phone's and the bundled rules differ by `gap` minutes. */
 export const clockAnswerRecord = defineRecord({
   key: 'clock-answer',
   schema: z.nullable(
-    z.object({ zone: z.string(), gap: z.number(), follow: z.enum(['phone', 'bundled']) }),
+    z.object({
+      zone: zoneNameSchema,
+      gap: integerIn({ min: -MINUTES_A_DAY, max: MINUTES_A_DAY }),
+      follow: z.enum(['phone', 'bundled']),
+    }),
   ),
   initial: null,
 });

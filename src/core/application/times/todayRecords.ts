@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { countrySchema } from '../../domain/places/place';
 import { defineRecord } from '../storage/record';
 import { OTHER_TIME_NAMES } from './otherTimes';
 
@@ -15,7 +16,7 @@ export const offersRecord = defineRecord({
   key: 'offers',
   schema: z.object({
     /** The country for which the method was last settled; empty if that was without a place. */
-    methodCountry: z.nullable(z.string()),
+    methodCountry: z.nullable(countrySchema),
     /** The place at which the short-night switch was turned down. */
     shortNightsPlace: z.string(),
   }),

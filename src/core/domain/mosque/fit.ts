@@ -1,5 +1,6 @@
 // How well one set of settings reproduces a mosque's times, and with which adjustments.
 import { type CivilDate, MINUTE } from '../calendar/civilDate';
+import type { Range } from '../schemas';
 import { type Calculation, DEFAULT_CALCULATION, RANGES } from '../times/calculation';
 import { computeDay } from '../times/computeDay';
 import { perTime, type TimeName } from '../times/names';
@@ -21,8 +22,7 @@ export interface Fit {
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 export const largest = (values: number[]) => Math.max(0, ...values.map(Math.abs));
-export const clamp = (value: number, { min, max }: { min: number; max: number }) =>
-  Math.min(max, Math.max(min, value));
+export const clamp = (value: number, { min, max }: Range) => Math.min(max, Math.max(min, value));
 
 export function fitOf(settings: Calculation, sightings: Sighting[], site: Site): Fit {
   const calculation = { ...settings, adjustments: DEFAULT_CALCULATION.adjustments };

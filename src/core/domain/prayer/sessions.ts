@@ -1,16 +1,15 @@
 import * as z from 'zod/mini';
 
+import { instantSchema } from '../schemas';
 import { MODES } from './options';
 import { TEMPLATE_IDS, type TemplateId } from './templates';
-
-const instant = z.number().check(z.gte(0), z.lt(Date.UTC(2100, 0)));
 
 export const sessionSchema = z.object({
   id: z.string(),
   templateId: z.enum(TEMPLATE_IDS),
   mode: z.enum(MODES),
-  startedAt: instant,
-  completedAt: z.optional(instant),
+  startedAt: instantSchema,
+  completedAt: z.catch(z.optional(instantSchema), undefined),
   stepsDone: z.int().check(z.nonnegative()),
 });
 export type PracticeSession = z.infer<typeof sessionSchema>;

@@ -8,6 +8,9 @@ export const NOTE_LIMIT = 200;
  */
 export const NOTE_CODE_UNIT_LIMIT = NOTE_LIMIT * 15;
 
+/** Past what can be saved, so that text is refused with a message before any is cut. */
+export const LONGEST_DRAFT = NOTE_CODE_UNIT_LIMIT + 1000;
+
 /** Characters as a reader counts them: an emoji, or a letter with its vowel marks, is one. */
 export const noteLength = (note: string) => countGraphemes(note.trim());
 

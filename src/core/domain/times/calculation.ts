@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { integerIn, numberIn } from '../schemas';
 import { ASR_CONVENTIONS, type Method, METHOD_IDS, METHODS } from './methods';
 import { perTime } from './names';
 
@@ -17,10 +18,6 @@ export const RANGES = {
   ishaMinutes: { min: 30, max: 180 },
   maghribAngle: { min: 1, max: 6 },
 };
-
-type Range = (typeof RANGES)['adjustment'];
-const numberIn = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
-const integerIn = ({ min, max }: Range) => z.int().check(z.gte(min), z.lte(max));
 
 export const calculationSchema = z.object({
   method: z.enum(METHOD_IDS),
