@@ -4,6 +4,8 @@ import { DateStepper } from '@/components/times/DateStepper';
 import { renderInApp } from '@/tests/support/renderInApp';
 
 test('a date is picked from the calendar, in the stored language', async () => {
+  // The sheet's motion would otherwise end after the test.
+  jest.useFakeTimers();
   const onChange = jest.fn();
   await renderInApp(<DateStepper date="2027-01-06" onChange={onChange} />, {
     records: { preferences: { language: 'fr' } },

@@ -13,6 +13,7 @@ jest.mock('expo-router', () => ({
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function openAtTakbir() {
+  jest.useFakeTimers();
   const appBecomes = fakeAppState();
   const { sounds, played } = fakeSounds();
   const screenIs = { held: 0 };

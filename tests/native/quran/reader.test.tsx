@@ -66,6 +66,7 @@ describe('on a phone', () => {
 });
 
 test('the picker says why Portuguese gets English, and keeps a choice', async () => {
+  jest.useFakeTimers();
   const { storage } = await renderInApp(<TranslationPicker />, {
     records: { preferences: { language: 'pt' } },
   });
