@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Txt } from '@/components/ui/Txt';
+import { useChangeSpoken } from '@/hooks/useSpoken';
 import { capitalised, dateText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { usePrayerTimes, type PlaceTimes } from '@/providers/TimesProvider';
@@ -34,6 +35,7 @@ function MonthPages({ times }: { times: PlaceTimes }) {
     calendar === 'hijri'
       ? hijriMonthText(hijriOf(date, settings.hijriOffset), t)
       : dateText(date, language, 'month');
+  useChangeSpoken(title);
 
   return (
     <>

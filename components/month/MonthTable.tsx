@@ -1,10 +1,11 @@
-import { Fragment } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Fragment, useEffect, useRef } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { columnName } from '@/components/times/wording';
 import { Scroller } from '@/components/ui/Scroller';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
+import { useTextScale } from '@/hooks/useTextScale';
 import { dateText, durationText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { PlaceTimes } from '@/providers/TimesProvider';
@@ -21,7 +22,12 @@ interface Props {
   calendar: CalendarName;
 }
 
-function DayLine({ row, times, calendar }: Props & { row: MonthRow }) {
+function DayLine({
+  row,
+  times,
+  calendar,
+  onLayout,
+}: Props & Pick<ViewProps, 'onLayout'> & { row: MonthRow }) {
   const t = useT();
   const language = useLanguage();
   const clockText = useClockFormat();
@@ -38,10 +44,12 @@ function DayLine({ row, times, calendar }: Props & { row: MonthRow }) {
   return (
     <View
       accessible
+      onLayout={onLayout}
       role="group"
       testID={`day-${date}`}
       aria-label={[dateText(date, language, 'full'), ...spoken].join(', ')}
       aria-current={isToday ? 'date' : undefined}
+      accessibilityState={{ selected: isToday }}
       className={`min-h-10 flex-row items-center border-b border-line py-1 ${isToday ? 'bg-accent' : row.friday ? 'bg-wash' : 'bg-card'}`}
     >
       <Txt variant="caption" tone={tone} figures className={`${DATE_CELL} ${weight}`}>
@@ -59,7 +67,14 @@ function DayLine({ row, times, calendar }: Props & { row: MonthRow }) {
 
 export function MonthTable({ rows, ...props }: Props & { rows: MonthRow[] }) {
   const t = useT();
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
+  const list = useRef<ScrollView>(null);
+  const { today } = props.times;
+  const firstDate = rows[0]?.times.date;
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [firstDate]);
+  const showToday: ViewProps['onLayout'] = ({ nativeEvent: { layout } }) =>
+    list.current?.scrollTo({ y: Math.max(0, layout.y - layout.height), animated: false });
+
   const all = rows.flatMap((row) =>
     TIME_NAMES.map((name) => ({ date: row.times.date, ...row.times[name] })),
   );
@@ -72,12 +87,8 @@ export function MonthTable({ rows, ...props }: Props & { rows: MonthRow[] }) {
   return (
     <>
       {/* Sideways too, where large text needs the room. */}
-      <ScrollView
-        horizontal
-        contentContainerClassName="grow"
-        contentContainerStyle={{ minWidth: NARROWEST * fontScale }}
-      >
-        <View className="w-[20rem] grow">
+      <ScrollView horizontal contentContainerClassName="grow">
+        <View className="grow" style={{ width: NARROWEST * scale }}>
           <View aria-hidden className="flex-row border-b border-line py-2">
             <View className={DATE_CELL} />
             {TIME_NAMES.map((name) => (
@@ -91,9 +102,10 @@ export function MonthTable({ rows, ...props }: Props & { rows: MonthRow[] }) {
               </Txt>
             ))}
           </View>
-          <Scroller contentContainerClassName="">
+          <Scroller ref={list} contentContainerClassName="">
             {rows.map((row) => (
-              <Fragment key={row.number}>
+              // Today's row is made anew on each page that has it, so that its layout is told again.
+              <Fragment key={row.times.date === today ? firstDate : row.number}>
                 {row.clockShift !== 0 && (
                   <Txt variant="caption" className="bg-quiet py-1.5 text-center font-semibold">
                     {t(row.clockShift > 0 ? 'today.month.forward' : 'today.month.back', {
@@ -101,7 +113,11 @@ export function MonthTable({ rows, ...props }: Props & { rows: MonthRow[] }) {
                     })}
                   </Txt>
                 )}
-                <DayLine row={row} {...props} />
+                <DayLine
+                  row={row}
+                  {...props}
+                  onLayout={row.times.date === today ? showToday : undefined}
+                />
               </Fragment>
             ))}
           </Scroller>

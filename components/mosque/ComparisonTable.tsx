@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
+import { useLargeText } from '@/hooks/useLargeText';
 import { signedText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Zone } from '@/src/core/domain/calendar/zones';
 import { type Comparison, ROUNDING_ERROR } from '@/src/core/domain/mosque/matchMosque';
 
 const COLUMNS = ['before', 'after', 'mosque'] as const;
-/** From this text size on, a time's name takes a line of its own. */
-const LARGE_TEXT = 1.3;
 
 interface LineProps {
   name: string;
@@ -20,20 +19,24 @@ interface LineProps {
 }
 
 function Line({ name, cellRole, cellOf }: LineProps) {
-  const large = useWindowDimensions().fontScale >= LARGE_TEXT;
+  const large = useLargeText();
   return (
     <View role="row" className="flex-row flex-wrap items-center px-3 py-2">
       <Txt
         role={cellRole === 'cell' ? 'rowheader' : cellRole}
         variant={cellRole === 'cell' ? 'label' : 'caption'}
         tone={cellRole === 'cell' ? 'ink' : 'muted'}
-        className={large ? 'w-full' : 'grow basis-[5rem]'}
+        className={large ? 'w-full' : 'grow basis-20'}
       >
         {name}
       </Txt>
-      <View className="max-w-full grow basis-[11rem] flex-row items-center">
+      <View className="max-w-full grow basis-44 flex-row flex-wrap items-center gap-x-1">
         {COLUMNS.map((column) => (
-          <View key={column} role={cellRole} className="flex-1 items-end">
+          <View
+            key={column}
+            role={cellRole}
+            className={`items-end ${large && cellRole === 'columnheader' ? 'grow' : 'flex-1'}`}
+          >
             {cellOf(column)}
           </View>
         ))}

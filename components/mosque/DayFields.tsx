@@ -5,6 +5,7 @@ import { DateStepper } from '@/components/times/DateStepper';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { useLargeText } from '@/hooks/useLargeText';
 import { dateText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { DraftDay } from '@/src/core/application/mosque/mosqueRecord';
@@ -26,6 +27,7 @@ export function DayFields({ day, showFaults, onChange, onRemove, onDone }: Props
   const language = useLanguage();
   const inputs = useRef<(TextInput | null)[]>([]);
   const [focused, setFocused] = useState<TimeName>();
+  const large = useLargeText();
 
   const faultOf = (name: TimeName) => {
     if (!day.texts[name].trim() || (name === focused && !showFaults)) return undefined;
@@ -47,7 +49,7 @@ export function DayFields({ day, showFaults, onChange, onRemove, onDone }: Props
               ref={(input) => {
                 inputs.current[index] = input;
               }}
-              className="min-w-[7rem] grow basis-2/5"
+              className={large ? 'w-full' : 'min-w-28 grow basis-2/5'}
               label={t(`common.times.${name}`)}
               value={day.texts[name]}
               error={faultOf(name)}

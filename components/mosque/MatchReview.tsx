@@ -1,8 +1,8 @@
+import { AlertText } from '@/components/ui/AlertText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Txt } from '@/components/ui/Txt';
 import { capitalised, dateText } from '@/lib/formats';
 import { goBack } from '@/lib/goBack';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
@@ -59,9 +59,9 @@ export function MatchReview({ match, zone, onEdit }: Props) {
 
   const footer = inForce(match.calculation) ? (
     <>
-      <Txt role="alert" variant="small" className="text-center">
+      <AlertText tone="ink" className="text-center">
         {t(undo ? 'mosque.applied' : 'mosque.alreadyInUse')}
-      </Txt>
+      </AlertText>
       {undo && <Button kind="quiet" label={t('mosque.undo')} onPress={undo} />}
       <Button label={t('mosque.done')} onPress={goBack} />
     </>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { AlertText } from '@/components/ui/AlertText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -65,9 +66,7 @@ export function TimetableForm({ placeName, today, onMatch }: Props) {
       footer={
         <>
           {submitted && typeof read === 'string' && (
-            <Txt role="alert" variant="small" tone="danger">
-              {t(`mosque.faults.${read}`)}
-            </Txt>
+            <AlertText>{t(`mosque.faults.${read}`)}</AlertText>
           )}
           <Button icon="search" label={t('mosque.form.match')} onPress={submit} />
         </>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLocator } from '@/hooks/useLocator';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useRecord } from '@/hooks/useRecord';
@@ -46,6 +47,7 @@ export function PlaceScreen() {
   const { outcome, searching, retry } = usePlaceSearch(typed);
   const { locate, locating } = useLocator();
   const close = useClose();
+  const large = useLargeText();
 
   function choose(spot: Spot) {
     savePlace({ ...spot, source: 'search', updatedAt: clock.now() });
@@ -62,13 +64,14 @@ export function PlaceScreen() {
   const hasResults = outcome?.kind === 'cities' || outcome?.kind === 'point';
   return (
     <Screen kind="modal" title={t('places.title')} onBack={close}>
-      <View className="justify-center">
+      <View>
         <Field
-          hideLabel
+          // A placeholder can't wrap.
+          hideLabel={!large}
           autoFocus
           icon="search"
           label={t('places.field')}
-          placeholder={t('places.field')}
+          placeholder={large ? undefined : t('places.field')}
           value={typed}
           onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
@@ -78,7 +81,7 @@ export function PlaceScreen() {
           style={{ paddingRight: 44 }}
         />
         {searching && (
-          <View className="pointer-events-none absolute right-3">
+          <View className="pointer-events-none absolute bottom-3.5 right-3">
             <ActivityIndicator aria-label={t('places.searching')} color={palette.accent} />
           </View>
         )}

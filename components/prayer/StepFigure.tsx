@@ -5,6 +5,8 @@ import { PostureDrawing } from '@/components/drawings/PostureDrawing';
 import { WuduDrawing } from '@/components/drawings/WuduDrawing';
 import { Scroller } from '@/components/ui/Scroller';
 import { Txt } from '@/components/ui/Txt';
+import { useChangeSpoken } from '@/hooks/useSpoken';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useT } from '@/providers/LanguageProvider';
 import { BASMALA } from '@/src/core/domain/prayer/phrases';
 import type { Step } from '@/src/core/domain/prayer/steps';
@@ -31,13 +33,15 @@ const StepDrawing = memo(function StepDrawing({
 
 export function StepFigure({ step, round, unheard }: Props) {
   const t = useT();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const scale = useTextScale();
   const { posture, stage, recitation, phrase, repeat } = step;
-  const stacked = height / fontScale >= TALL_SCREEN || !(posture ?? stage);
+  const stacked = height / scale >= TALL_SCREEN || !(posture ?? stage);
   const size = Math.round(stacked ? height / 4 : Math.min(width * 0.42, height / 4));
   const name = t(`prayer.steps.${step.action}.name`, {
     surah: recitation && t(`prayer.surahs.${recitation.surah}`),
   });
+  useChangeSpoken(name);
   const notes = [
     recitation &&
       (phrase === BASMALA && recitation.surah !== 1
@@ -57,8 +61,8 @@ export function StepFigure({ step, round, unheard }: Props) {
     >
       <StepDrawing posture={posture} stage={stage} size={size} />
       <View
-        className={`max-w-full gap-1 ${stacked ? 'items-center' : 'grow basis-[8rem]'}`}
-        style={{ minWidth: Math.min(128 * fontScale, width - 32) }}
+        className={`max-w-full gap-1 ${stacked ? 'items-center' : 'grow basis-32'}`}
+        style={{ minWidth: Math.min(128 * scale, width - 32) }}
       >
         <Txt
           testID="step-name"

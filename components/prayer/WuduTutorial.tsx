@@ -35,7 +35,9 @@ export function WuduTutorial() {
               key={action}
               title={`${index + 1}. ${t(`prayer.steps.${action}.name`, { surah: '' })}`}
               aria-current={index === state.index}
+              accessibilityState={{ selected: index === state.index }}
               icon={index === state.index ? 'chevron-right' : undefined}
+              className={index === state.index ? 'bg-wash' : 'bg-card'}
               tone={index === state.index ? 'accent' : 'ink'}
               trailing={<Txt tone="muted">{repeat}×</Txt>}
               onPress={() => player.goTo(index)}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
+import { useChangeSpoken } from '@/hooks/useSpoken';
 import { useT } from '@/providers/LanguageProvider';
 
 const ICONS = {
@@ -16,6 +17,8 @@ const ICONS = {
 export function AimCue({ cue }: { cue: keyof typeof ICONS }) {
   const t = useT();
   const tone = cue === 'facing' ? 'onAccent' : 'ink';
+  const words = t(`qibla.cue.${cue}`);
+  useChangeSpoken(words);
   return (
     <View
       aria-live="polite"
@@ -23,7 +26,7 @@ export function AimCue({ cue }: { cue: keyof typeof ICONS }) {
     >
       <Icon name={ICONS[cue]} size={18} tone={tone} />
       <Txt variant="strong" tone={tone} className="shrink">
-        {t(`qibla.cue.${cue}`)}
+        {words}
       </Txt>
     </View>
   );

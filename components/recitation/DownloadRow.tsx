@@ -5,6 +5,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Txt } from '@/components/ui/Txt';
+import { useAlertSpoken } from '@/hooks/useSpoken';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Download, Downloads } from '@/src/core/application/recitation/downloads';
 import { surahOf } from '@/src/core/domain/quran/surahs';
@@ -31,6 +32,7 @@ export function DownloadRow({ downloads, download, children }: Props) {
       : download.state === 'failed'
         ? t(`recitation.faults.${download.fault}`)
         : t('recitation.downloading', { percent: download.percent });
+  useAlertSpoken(download.state === 'failed' ? stateText : undefined);
 
   return (
     <View className="flex-row items-center gap-1">

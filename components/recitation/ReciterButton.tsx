@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
+import { useTextScale } from '@/hooks/useTextScale';
 import { reciterName } from '@/src/core/domain/recitation/reciters';
 
 import { useReciterChoice } from './useReciterChoice';
@@ -12,16 +13,16 @@ import { useReciterChoice } from './useReciterChoice';
 export function ReciterButton({ title }: { title: string }) {
   const choice = useReciterChoice();
   const name = reciterName(choice.value);
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   const [open, setOpen] = useState(false);
   return (
     <>
       <Pressable
         role="button"
         aria-label={`${title}. ${choice.label}: ${name}`}
-        className="min-h-11 grow justify-center pl-2 active:opacity-60"
+        className="min-h-11 shrink grow justify-center pl-2 active:opacity-60"
         // Large text takes a line of its own, above the controls.
-        style={{ flexBasis: 80 * fontScale }}
+        style={{ flexBasis: 80 * scale }}
         onPress={() => setOpen(true)}
       >
         <Txt variant="label" figures>

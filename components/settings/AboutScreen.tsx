@@ -33,7 +33,8 @@ export function AboutScreen() {
                 <Link key={link} href={`https://${link}`} target="_blank" asChild>
                   <Pressable className="min-h-11 justify-center active:opacity-60">
                     <Txt variant="small" tone="accent" className="underline">
-                      {link}
+                      {/* Lets a line end after a slash. */}
+                      {link.replace(/\//g, '/\u200b')}
                     </Txt>
                   </Pressable>
                 </Link>

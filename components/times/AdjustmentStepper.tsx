@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { AlertText } from '@/components/ui/AlertText';
 import { Stepper } from '@/components/ui/Stepper';
-import { Txt } from '@/components/ui/Txt';
 import { useRecord } from '@/hooks/useRecord';
 import { signedText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
@@ -40,12 +40,12 @@ export function AdjustmentStepper({ name, title }: { name: TimeName; title: stri
         onChange={change}
       />
       {refusal?.under === calculation && (
-        <Txt role="alert" variant="small" tone="danger" className="px-4 pb-3">
+        <AlertText className="px-4 pb-3">
           {t('settings.adjustments.clash', {
             name: t(`common.times.${name}`),
             other: t(`common.times.${refusal.other}`),
           })}
-        </Txt>
+        </AlertText>
       )}
     </>
   );

@@ -3,6 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useChangeSpoken } from '@/hooks/useSpoken';
 import { capitalised, dateText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import {
@@ -28,6 +30,9 @@ export function MonthGrid({ date, onPick }: { date: CivilDate; onPick(date: Civi
   const language = useLanguage();
   const [first, setFirst] = useState(monthStart(date));
   const blanks = (weekdayOf(first) + 6) % 7;
+  const title = capitalised(dateText(first, language, 'month'));
+  useChangeSpoken(title);
+  const large = useLargeText();
 
   const jump = (name: keyof typeof JUMPS) => {
     const target = monthStart(first, JUMPS[name].months);
@@ -41,14 +46,19 @@ export function MonthGrid({ date, onPick }: { date: CivilDate; onPick(date: Civi
     );
   };
 
+  const heading = (
+    <Txt variant="strong" aria-live="polite" className={`text-center ${large ? '' : 'flex-1'}`}>
+      {title}
+    </Txt>
+  );
+
   return (
     <View className="-mx-3 gap-2">
-      <View className="flex-row items-center">
+      {large && heading}
+      <View className="flex-row items-center justify-around">
         {jump('previousYear')}
         {jump('previousMonth')}
-        <Txt variant="strong" aria-live="polite" className="flex-1 text-center">
-          {capitalised(dateText(first, language, 'month'))}
-        </Txt>
+        {!large && heading}
         {jump('nextMonth')}
         {jump('nextYear')}
       </View>
@@ -75,6 +85,7 @@ export function MonthGrid({ date, onPick }: { date: CivilDate; onPick(date: Civi
             role="button"
             aria-label={dateText(day, language, 'full')}
             aria-current={day === date ? 'date' : undefined}
+            accessibilityState={{ selected: day === date }}
             onPress={() => onPick(day)}
             className={`min-h-11 items-center justify-center rounded-full active:opacity-60 ${day === date ? 'bg-accent' : 'bg-transparent'}`}
             style={COLUMN}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useT } from '@/providers/LanguageProvider';
 import type { Zone } from '@/src/core/domain/calendar/zones';
 import { TIME_NAMES, type TimeName } from '@/src/core/domain/times/names';
@@ -21,10 +22,11 @@ export function TimesStrip({
 }) {
   const t = useT();
   const clockText = useClockFormat();
+  const large = useLargeText();
   return (
     <View className="flex-row flex-wrap gap-x-0.5 gap-y-1">
       {TIME_NAMES.map((name) => (
-        <View key={name} accessible className="grow items-center">
+        <View key={name} accessible className={`grow items-center ${large ? 'min-w-[30%]' : ''}`}>
           <Txt variant="caption" tone={name === marked ? 'accent' : 'muted'}>
             {columnName(name, t)}
           </Txt>

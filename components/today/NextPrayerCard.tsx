@@ -6,6 +6,7 @@ import { sunCurve } from '@/components/times/sunCurve';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useLargeText } from '@/hooks/useLargeText';
 import { durationText, twoDigits } from '@/lib/formats';
 import { useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
@@ -74,10 +75,16 @@ export function NextPrayerCard({ times, next }: Props) {
   const clockText = useClockFormat();
   const time = clockText(next.at, times.zone);
   const isTomorrow = wallClock(next.at, times.zone).date > times.today;
+  const large = useLargeText();
   const when = [
     t(isTomorrow ? 'today.tomorrowAt' : 'today.at', { time }),
     ...(times.dayAt(next.date)[next.name].estimated ? [t('today.estimated')] : []),
   ];
+  const beginsIn = (
+    <Txt aria-hidden variant="small" tone="onHero">
+      {t('today.beginsIn')}
+    </Txt>
+  );
   return (
     <View testID="next-prayer" className="gap-1 rounded-2xl bg-hero px-4 pb-2 pt-4">
       <View className="px-1">
@@ -85,11 +92,9 @@ export function NextPrayerCard({ times, next }: Props) {
           <Txt variant="small" tone="onHero">
             {t('today.nextPrayer')}
           </Txt>
-          <Txt aria-hidden variant="small" tone="onHero">
-            {t('today.beginsIn')}
-          </Txt>
+          {!large && beginsIn}
         </View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <View className={large ? '' : 'flex-row flex-wrap items-baseline justify-between gap-x-3'}>
           <Txt
             role="heading"
             aria-level={2}
@@ -99,6 +104,7 @@ export function NextPrayerCard({ times, next }: Props) {
           >
             {t(`common.times.${next.name}`)}
           </Txt>
+          {large && beginsIn}
           <Countdown until={next.at} />
         </View>
         <Txt tone="onHero" figures>

@@ -5,6 +5,7 @@ import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
+import { useLargeText } from '@/hooks/useLargeText';
 import { signedText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { PlaceTimes } from '@/providers/TimesProvider';
@@ -58,6 +59,7 @@ export function MainTimeRow({
   const title = t(`common.times.${name}`);
   const time = clockText(at, props.times.zone);
   const tone = isNext ? 'accent' : 'ink';
+  const large = useLargeText();
   return (
     <View
       testID={`row-${name}`}
@@ -72,7 +74,7 @@ export function MainTimeRow({
             ? onExplain
             : () => router.navigate({ pathname: '/pray', params: { prayer: name } })
         }
-        className="min-h-[52px] min-w-[7.5rem] flex-1 flex-row items-center gap-3 py-1.5 pl-4 active:opacity-60"
+        className={`min-h-[52px] flex-row items-center gap-3 py-1.5 pl-4 active:opacity-60 ${large ? 'w-full' : 'min-w-[120px] flex-1'}`}
       >
         <Icon name={ICONS[name]} size={18} tone={isNext ? 'accent' : 'muted'} />
         <View className="flex-1">
@@ -105,19 +107,26 @@ export function OtherTimeRow(props: Props<DayRow & { main: false }>) {
   const clockText = useClockFormat();
   const { row, times } = props;
   const otherAsr = times.settings.asr === 'hanafi' ? 'standard' : 'hanafi';
+  const large = useLargeText();
   return (
     <View
       accessible
       testID={`row-${row.name}`}
-      className="min-h-10 flex-row flex-wrap items-center justify-end gap-x-2 py-1.5 pl-[46px] pr-[76px]"
+      className={`min-h-10 flex-row flex-wrap items-center justify-end gap-x-2 py-1.5 pl-[46px] ${large ? '' : 'pr-[76px]'}`}
     >
-      <View className="min-w-[5rem] flex-1">
+      <View className={large ? 'w-full' : 'min-w-20 flex-1'}>
         <Txt variant="small" tone="muted">
           {row.name === 'otherAsr' ? t(`today.asrIs.${otherAsr}`) : t(`today.other.${row.name}`)}
         </Txt>
         <RowNotes {...props} />
       </View>
-      <Txt testID={`time-${row.name}`} variant="label" tone="muted" figures>
+      <Txt
+        testID={`time-${row.name}`}
+        variant="label"
+        tone="muted"
+        figures
+        className={large ? 'pr-[76px]' : ''}
+      >
         {clockText(row.at, times.zone)}
       </Txt>
     </View>

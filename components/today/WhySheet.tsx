@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
+import { useLargeText } from '@/hooks/useLargeText';
 import { capitalised, dateText, durationText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { PlaceTimes } from '@/providers/TimesProvider';
@@ -25,12 +26,17 @@ interface Props {
 
 function SumLine({ label, figure, total }: { label: string; figure: string; total?: boolean }) {
   const tone = total ? 'accent' : 'ink';
+  const large = useLargeText();
   return (
     <View
       accessible
       className={`flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-2.5 ${total ? 'bg-wash' : ''}`}
     >
-      <Txt variant={total ? 'strong' : 'small'} tone={tone} className="min-w-[8rem] flex-1">
+      <Txt
+        variant={total ? 'strong' : 'small'}
+        tone={tone}
+        className={large ? 'max-w-full grow' : 'min-w-32 flex-1'}
+      >
         {label}
       </Txt>
       <Txt

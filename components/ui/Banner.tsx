@@ -1,6 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
+import { useAlertSpoken } from '@/hooks/useSpoken';
+
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -14,17 +17,19 @@ interface Props extends PropsWithChildren {
 
 /** A notice in the flow of a screen. Children are its buttons. */
 export function Banner({ title, message, icon, problem, children }: Props) {
+  const large = useLargeText();
+  useAlertSpoken(problem ? (title ?? message) : undefined);
   return (
     <View
       role={problem ? 'alert' : 'note'}
       className={`gap-3 rounded-lg border p-3 ${problem ? 'border-danger bg-card' : 'border-line bg-wash'}`}
     >
-      <View className="flex-row gap-3">
+      <View className={large ? 'gap-1' : 'flex-row gap-3'}>
         <Icon
           name={icon ?? (problem ? 'alert-circle' : 'info')}
           tone={problem ? 'danger' : 'accent'}
         />
-        <View className="flex-1 gap-1">
+        <View className={large ? 'gap-1' : 'flex-1 gap-1'}>
           {title ? <Txt variant="label">{title}</Txt> : null}
           <Txt variant="small">{message}</Txt>
         </View>

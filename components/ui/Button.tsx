@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/providers/PaletteProvider';
 
 import { Icon, type IconName } from './Icon';
@@ -30,6 +31,7 @@ export function Button({
 }: Props) {
   const { ground, tone } = KINDS[kind];
   const palette = usePalette();
+  const large = useLargeText();
   return (
     <Pressable
       role="button"
@@ -41,7 +43,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        icon && <Icon name={icon} size={18} tone={tone} />
+        icon && !large && <Icon name={icon} size={18} tone={tone} />
       )}
       <Txt variant="label" tone={tone} className="shrink text-center">
         {label}

@@ -1,8 +1,10 @@
 import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette, useScheme } from '@/providers/PaletteProvider';
 
+import { AlertText } from './AlertText';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -19,7 +21,8 @@ interface Props extends TextInputProps {
 export function Field({ label, hideLabel, icon, hint, error, className = '', ...input }: Props) {
   const palette = usePalette();
   const scheme = useScheme();
-  const note = error || hint;
+  const large = useLargeText();
+  const hasIcon = icon && !large;
   return (
     <View className={`gap-1.5 ${className}`}>
       {!hideLabel && (
@@ -34,18 +37,20 @@ export function Field({ label, hideLabel, icon, hint, error, className = '', ...
           placeholderTextColor={palette.muted}
           keyboardAppearance={scheme}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`w-full rounded-lg border bg-card py-2.5 pr-3 text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${icon ? 'pl-10' : 'pl-3'} ${error ? 'border-danger' : 'border-outline'}`}
+          className={`w-full rounded-lg border bg-card py-2.5 pr-3 text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${hasIcon ? 'pl-10' : 'pl-3'} ${error ? 'border-danger' : 'border-outline'}`}
           {...input}
         />
-        {icon && (
+        {hasIcon && (
           <View className="pointer-events-none absolute left-3">
             <Icon name={icon} size={18} tone="muted" />
           </View>
         )}
       </View>
-      {note ? (
-        <Txt variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
-          {note}
+      {error ? (
+        <AlertText>{error}</AlertText>
+      ) : hint ? (
+        <Txt variant="small" tone="muted">
+          {hint}
         </Txt>
       ) : null}
     </View>

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {
   Animated,
   Easing,
@@ -36,6 +43,9 @@ const PLACES = {
 
 const EASE_OUT = Easing.bezier(0.16, 1, 0.3, 1);
 
+/** Tells an overlay that another has opened over it. */
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 /** The scrim and motion that sheets and dialogs share. */
 export function Overlay({
   open,
@@ -52,6 +62,14 @@ export function Overlay({
   const [progress] = useState(() => new Animated.Value(0));
   const [shown, setShown] = useState(open);
   if (open && !shown) setShown(true);
+
+  const [covered, setCovered] = useState(false);
+  const coverOuter = use(CoverContext);
+  useEffect(() => {
+    if (!shown) return;
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [shown, coverOuter]);
 
   const finishClosing = useEffectEvent(() => {
     setShown(false);
@@ -80,6 +98,8 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // On web a covered modal loses its role, but screen readers could still reach it.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
@@ -108,7 +128,7 @@ export function Overlay({
               },
             ]}
           >
-            {children}
+            <CoverContext value={setCovered}>{children}</CoverContext>
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastOutlet />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
+
 import { Icon, type IconName } from './Icon';
 import { Txt, type Tone } from './Txt';
 
@@ -14,11 +16,20 @@ interface Props extends Omit<PressableProps, 'children'> {
 }
 
 export function Row({ title, detail, icon, tone, trailing, className = '', ...press }: Props) {
-  const layout = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${className}`;
+  const large = useLargeText();
+  const layout = `min-h-14 flex-row items-center gap-x-3 px-4 py-2.5 ${large ? 'flex-wrap justify-end' : ''} ${className}`;
+  const chevron = large ? (
+    <View className="absolute inset-y-0 right-0 justify-center">
+      <Icon name="chevron-right" size={18} tone="muted" />
+    </View>
+  ) : (
+    <Icon name="chevron-right" tone="muted" />
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
-      <View className="flex-1 gap-0.5">
+      {icon && !large && <Icon name={icon} tone={tone ?? 'accent'} />}
+      {/* Large text takes the whole line where it needs it, and what trails goes below. */}
+      <View className={large ? 'max-w-full grow gap-0.5' : 'flex-1 gap-0.5'}>
         <Txt tone={tone} className="font-medium">
           {title}
         </Txt>
@@ -28,11 +39,7 @@ export function Row({ title, detail, icon, tone, trailing, className = '', ...pr
           </Txt>
         ) : null}
       </View>
-      {trailing === undefined && press.onPress ? (
-        <Icon name="chevron-right" tone="muted" />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined && press.onPress ? chevron : trailing}
     </>
   );
   return press.onPress ? (

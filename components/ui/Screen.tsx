@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { goBack } from '@/lib/goBack';
 import { useT } from '@/providers/LanguageProvider';
 
@@ -37,6 +38,9 @@ export function Screen({
   const t = useT();
   const insets = useSafeAreaInsets();
   const isRoot = kind === 'tab' || kind === 'first';
+  const large = useLargeText();
+  // Centred, a title loses a button's width on both sides.
+  const align = isRoot || large ? '' : 'text-center';
   return (
     <View
       className="flex-1 bg-page"
@@ -57,18 +61,18 @@ export function Screen({
             <Txt
               role="heading"
               aria-level={1}
-              variant={isRoot ? 'title' : 'strong'}
-              className={isRoot ? '' : 'text-center'}
+              variant={isRoot ? (large ? 'heading' : 'title') : 'strong'}
+              className={align}
             >
               {title}
             </Txt>
             {subtitle ? (
-              <Txt variant="small" tone="muted" className={isRoot ? '' : 'text-center'}>
+              <Txt variant="small" tone="muted" className={align}>
                 {subtitle}
               </Txt>
             ) : null}
           </View>
-          <View className="min-w-11 flex-row justify-end">{actions}</View>
+          <View className={`flex-row justify-end ${large ? '' : 'min-w-11'}`}>{actions}</View>
         </View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
+
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -12,10 +14,11 @@ interface Props {
 }
 
 export function Section({ title, icon, note, children }: PropsWithChildren<Props>) {
+  const large = useLargeText();
   return (
     <View className="gap-3 pt-2">
       <View className="flex-row items-center gap-2">
-        {icon && <Icon name={icon} tone="accent" />}
+        {icon && !large && <Icon name={icon} tone="accent" />}
         <Txt role="heading" aria-level={2} variant="strong" className="shrink">
           {title}
         </Txt>

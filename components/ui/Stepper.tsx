@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
+import { useChangeSpoken } from '@/hooks/useSpoken';
 import { useT } from '@/providers/LanguageProvider';
 
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ const REPEAT_MS = 120;
 export function Stepper({ title, detail, value, text, min, max, step = 1, onChange }: Props) {
   const t = useT();
   const [held, setHeld] = useState(0);
+  useChangeSpoken(text);
 
   function move(direction: number) {
     // Rounded, or tenths would drift.
