@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Txt } from '@/components/ui/Txt';
 import { useClockFormat } from '@/hooks/useClockFormat';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useTextScale } from '@/hooks/useTextScale';
 import { signedText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Zone } from '@/src/core/domain/calendar/zones';
@@ -20,6 +21,7 @@ interface LineProps {
 
 function Line({ name, cellRole, cellOf }: LineProps) {
   const large = useLargeText();
+  const scale = useTextScale();
   return (
     <View role="row" className="flex-row flex-wrap items-center px-3 py-2">
       <Txt
@@ -30,7 +32,10 @@ function Line({ name, cellRole, cellOf }: LineProps) {
       >
         {name}
       </Txt>
-      <View className="max-w-full grow basis-44 flex-row flex-wrap items-center gap-x-1">
+      <View
+        className="max-w-full grow flex-row flex-wrap items-center gap-x-1"
+        style={{ flexBasis: 176 * scale }}
+      >
         {COLUMNS.map((column) => (
           <View
             key={column}

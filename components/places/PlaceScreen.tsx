@@ -78,7 +78,7 @@ export function PlaceScreen() {
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="search"
-          style={{ paddingRight: 44 }}
+          style={typed ? { paddingRight: 44 } : undefined}
         />
         {searching && (
           <View className="pointer-events-none absolute bottom-3.5 right-3">
