@@ -3,15 +3,15 @@ import '../global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppStack } from '@/components/navigation/AppStack';
+import { ICON_FONT } from '@/components/ui/Icon';
+import { useTypeface } from '@/hooks/useTypeface';
 import { AppProviders } from '@/providers/AppProviders';
 import { deviceServices } from '@/src/core/infrastructure/services';
 
 void preventAutoHideAsync();
 
 export default function Root() {
-  return (
-    <AppProviders services={deviceServices}>
-      <AppStack />
-    </AppProviders>
-  );
+  // Loads beside the stored data. An icon drawn any sooner would be drawn twice.
+  const iconsReady = useTypeface(ICON_FONT);
+  return <AppProviders services={deviceServices}>{iconsReady && <AppStack />}</AppProviders>;
 }

@@ -73,12 +73,16 @@ export function TimesProvider({ children }: PropsWithChildren) {
   const { zone, dispute, phoneIsElsewhere } = useLocalClock(place?.timezone);
   const today = useClockValue((now) => zone && wallClock(now, zone).date);
 
+  const site = useMemo(
+    () => place && zone && { lat: place.lat, lon: place.lon, elevation: place.elevation, zone },
+    [place, zone],
+  );
+
   const times = useMemo(() => {
-    if (!place || !zone || !today || !isSupportedDate(today)) return null;
-    const site = { lat: place.lat, lon: place.lon, elevation: place.elevation, zone };
+    if (!place || !site || !today || !isSupportedDate(today)) return null;
     const dayAt = (date: CivilDate) => dayOf(date, site, settings);
-    return { place, site, zone, dispute, phoneIsElsewhere, today, settings, dayAt };
-  }, [place, zone, dispute, phoneIsElsewhere, today, settings]);
+    return { place, site, zone: site.zone, dispute, phoneIsElsewhere, today, settings, dayAt };
+  }, [place, site, dispute, phoneIsElsewhere, today, settings]);
 
   return <TimesContext value={times}>{children}</TimesContext>;
 }

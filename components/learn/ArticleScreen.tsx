@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { DeadEnd } from '@/components/navigation/DeadEnd';
@@ -7,9 +8,10 @@ import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { useArticle } from '@/hooks/useArticle';
-import { useT } from '@/providers/LanguageProvider';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
+import { useServices } from '@/providers/ServicesProvider';
 import { isTopic, type Topic } from '@/src/core/domain/learn/article';
 
 import { ArticleBlock } from './ArticleBlock';
@@ -17,17 +19,20 @@ import { ArticleBlock } from './ArticleBlock';
 function ArticleBody({ topic }: { topic: Topic }) {
   const t = useT();
   const { accent } = usePalette();
-  const { loading, blocks, retry } = useArticle(topic);
+  const language = useLanguage();
+  const { readArticle } = useServices();
+  const read = useCallback(() => readArticle(topic, language), [readArticle, topic, language]);
+  const { value: blocks, failed, retry } = useLoaded(read);
 
-  if (loading) {
-    return <ActivityIndicator aria-label={t('learn.loading')} color={accent} style={{ flex: 1 }} />;
-  }
-  if (!blocks) {
+  if (failed) {
     return (
       <EmptyState icon="alert-circle" title={t('learn.unreadable')}>
         <Button label={t('common.retry')} onPress={retry} />
       </EmptyState>
     );
+  }
+  if (!blocks) {
+    return <ActivityIndicator aria-label={t('learn.loading')} color={accent} style={{ flex: 1 }} />;
   }
   return (
     <>
@@ -48,7 +53,7 @@ export function ArticleScreen() {
   if (!isTopic(topic)) return <DeadEnd message={t('learn.unknownTopic')} />;
   return (
     <Screen title={t(`learn.topics.${topic}.title`)}>
-      <ArticleBody topic={topic} />
+      <ArticleBody key={topic} topic={topic} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { RecitationBar } from '@/components/recitation/RecitationBar';
 import { Button } from '@/components/ui/Button';
@@ -6,10 +6,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
 import { useArabicFont } from '@/hooks/useArabicFont';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useQuranTranslation } from '@/hooks/useQuranTranslation';
 import { useReadingPosition } from '@/hooks/useReadingPosition';
 import { useRecitation } from '@/hooks/useRecitation';
-import { useSurahText } from '@/hooks/useSurahText';
 import { useT } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
 import type { Surah } from '@/src/core/domain/quran/surahs';
@@ -22,7 +24,13 @@ import { VerseScroll } from './VerseScroll';
 
 export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number }) {
   const t = useT();
-  const { text, failed, retry } = useSurahText(surah.number);
+  const { quranText } = useServices();
+  const translation = useQuranTranslation().id;
+  const read = useCallback(
+    () => quranText.read(surah.number, translation),
+    [quranText, surah, translation],
+  );
+  const { value: text, failed, retry } = useLoaded(read);
   // Verses measured in another face would all change height when this one arrives.
   const fontReady = useArabicFont();
   const recitation = useRecitation(surah.number);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,7 +17,7 @@ interface Props {
   startAyah?(): number;
 }
 
-export function RecitationBar({ recitation, startAyah }: Props) {
+export const RecitationBar = memo(function RecitationBar({ recitation, startAyah }: Props) {
   const t = useT();
   const { status, ayah, track } = recitation;
   const downloads = useDownloads();
@@ -73,4 +74,4 @@ export function RecitationBar({ recitation, startAyah }: Props) {
       {downloads && <UnfinishedDownload downloads={downloads} track={track} />}
     </View>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
@@ -6,7 +8,7 @@ import { useT } from '@/providers/LanguageProvider';
 import { OTHER_TIME_NAMES } from '@/src/core/application/times/otherTimes';
 import { otherRowsRecord } from '@/src/core/application/times/todayRecords';
 
-export function OtherRowsSettings() {
+export const OtherRowsSettings = memo(function OtherRowsSettings() {
   const t = useT();
   const [shown, setShown] = useRecord(otherRowsRecord);
   return (
@@ -26,4 +28,4 @@ export function OtherRowsSettings() {
       </Card>
     </Section>
   );
-}
+});

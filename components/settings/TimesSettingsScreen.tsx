@@ -1,12 +1,8 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { AdjustmentStepper } from '@/components/times/AdjustmentStepper';
 import { TimesStrip } from '@/components/times/TimesStrip';
-import { hijriDateText, isAdjusted } from '@/components/times/wording';
-import { Button } from '@/components/ui/Button';
+import { hijriDateText } from '@/components/times/wording';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
 import { Section } from '@/components/ui/Section';
@@ -18,9 +14,9 @@ import { usePrayerTimes } from '@/providers/TimesProvider';
 import { placeRecord } from '@/src/core/application/places/placeRecord';
 import { calculationRecord } from '@/src/core/application/times/calculationRecord';
 import { hijriOf } from '@/src/core/domain/calendar/hijri';
-import { DEFAULT_CALCULATION, methodOf, RANGES } from '@/src/core/domain/times/calculation';
-import { TIME_NAMES } from '@/src/core/domain/times/names';
+import { methodOf, RANGES } from '@/src/core/domain/times/calculation';
 
+import { AdjustmentSettings } from './AdjustmentSettings';
 import { HighLatitudeSettings } from './HighLatitudeSettings';
 import { MethodAndAsr } from './MethodAndAsr';
 import { OtherRowsSettings } from './OtherRowsSettings';
@@ -44,30 +40,7 @@ export function TimesSettingsScreen() {
       <Scroller>
         <MethodAndAsr calculation={calculation} onChange={setCalculation} />
 
-        <Section
-          icon="sliders"
-          title={t('settings.adjustments.title')}
-          note={t('settings.adjustments.note')}
-        >
-          <Card rows>
-            <Row
-              title={t('today.shortcuts.mosque')}
-              detail={t('settings.adjustments.mosque')}
-              onPress={() => router.push('/mosque')}
-            />
-            {TIME_NAMES.map((name) => (
-              <AdjustmentStepper key={name} name={name} title={t(`common.times.${name}`)} />
-            ))}
-            <Button
-              kind="plain"
-              label={t('settings.adjustments.clear')}
-              disabled={!isAdjusted(calculation)}
-              onPress={() =>
-                setCalculation({ ...calculation, adjustments: DEFAULT_CALCULATION.adjustments })
-              }
-            />
-          </Card>
-        </Section>
+        <AdjustmentSettings today={times?.today} site={times?.site} />
 
         <HighLatitudeSettings />
 

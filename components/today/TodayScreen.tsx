@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
@@ -63,9 +63,8 @@ function TodayTimes({ times }: { times: PlaceTimes }) {
   );
 }
 
-export function TodayScreen() {
+const TodayPage = memo(function TodayPage({ times }: { times: PlaceTimes | null }) {
   const t = useT();
-  const times = usePrayerTimes();
   return (
     <Screen
       kind="tab"
@@ -88,4 +87,11 @@ export function TodayScreen() {
       {times ? <TodayTimes times={times} /> : <NoTimes />}
     </Screen>
   );
+});
+
+export function TodayScreen() {
+  const times = usePrayerTimes();
+  // Under a settings page, Today waits for that page to be drawn first.
+  const laterTimes = useDeferredValue(times);
+  return <TodayPage times={useIsFocused() ? times : laterTimes} />;
 }

@@ -110,7 +110,12 @@ export function WhySheet({ open, onClose, ...props }: Props & { open: boolean; o
       </Card>
       <WindowNote {...props} />
       <Card rows>
-        <AdjustmentStepper name={name} title={t('today.why.adjustment')} />
+        <AdjustmentStepper
+          today={times.today}
+          site={times.site}
+          name={name}
+          title={t('today.why.adjustment')}
+        />
       </Card>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import { View } from 'react-native';
+import { memo } from 'react';
 
 import { usePalette } from '@/providers/PaletteProvider';
 
@@ -13,12 +13,10 @@ interface Props {
   tone?: Tone;
 }
 
+export const ICON_FONT = Feather.font;
+
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'ink' }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: Props) {
   const palette = usePalette();
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Feather name={name} size={size} color={palette[tone]} />
-    </View>
-  );
-}
+  return <Feather aria-hidden name={name} size={size} color={palette[tone]} />;
+});

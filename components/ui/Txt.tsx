@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -32,7 +33,7 @@ interface Props extends TextProps {
 
 const FIGURES = { fontVariant: ['tabular-nums' as const] };
 
-export function Txt({
+export const Txt = memo(function Txt({
   variant = 'body',
   tone = 'ink',
   figures,
@@ -47,4 +48,4 @@ export function Txt({
       {...rest}
     />
   );
-}
+});

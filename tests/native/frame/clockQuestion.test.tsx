@@ -4,6 +4,8 @@ import { TodayScreen } from '@/components/today/TodayScreen';
 import { renderInApp } from '@/tests/support/renderInApp';
 import { PLACES } from '@/tests/support/returningUser';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 test('a phone in Casablanca with old zone rules is asked which clock is right', async () => {
   await renderInApp(<TodayScreen />, {
     records: { place: PLACES.casablanca, calculation: { method: 'Morocco' } },

@@ -5,6 +5,8 @@ import { fakeAppState } from '@/tests/support/fakeAppState';
 import { renderInApp } from '@/tests/support/renderInApp';
 import { PLACES } from '@/tests/support/returningUser';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const next = () => screen.getByTestId('next-prayer');
 let phone, appBecomes;
