@@ -84,8 +84,21 @@ const foldedArms = (
   </>
 );
 
+const upright = (
+  <OnMat x={380} y={118}>
+    <SideBody />
+    <RestingHand x={-3} y={302} turn={178} />
+    <Form of="cloth" d="M14 120L10 210L15 306L-21 308L-36 214L-42 120" lines="M-22 295L13 292" />
+  </OnMat>
+);
+
 export const POSTURE_SCENES: Record<Posture, ReactElement> = {
   standing: (
+    <Facing>
+      <HangingArms />
+    </Facing>
+  ),
+  intention: (
     <Facing>
       <HangingArms />
       <Heart x={24} y={140} zoom={1.1} />
@@ -137,18 +150,11 @@ export const POSTURE_SCENES: Record<Posture, ReactElement> = {
   ),
   itidal: (
     <>
-      <OnMat x={380} y={118}>
-        <SideBody />
-        <RestingHand x={-3} y={302} turn={178} />
-        <Form
-          of="cloth"
-          d="M14 120L10 210L15 306L-21 308L-36 214L-42 120"
-          lines="M-22 295L13 292"
-        />
-      </OnMat>
+      {upright}
       <Arrow from={[640, 400]} via={[630, 220]} to={[490, 150]} />
     </>
   ),
+  upright,
   sujood: (
     <>
       <OnMat x={322} y={700} zoom={1.42}>

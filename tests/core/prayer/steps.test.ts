@@ -87,12 +87,13 @@ describe.each(TEMPLATE_IDS)('%s, with every option', (prayer) => {
   });
 
   test('says the takbir at every move but the rise from ruku', () => {
-    const level = (posture) => ({ tashahhud: 'sitting', qiyam: 'takbir' })[posture] ?? posture;
+    const level = (posture) =>
+      ({ tashahhud: 'sitting', qiyam: 'takbir', upright: 'itidal' })[posture] ?? posture;
     for (const { steps } of cases) {
       const moves = steps.filter(
         (step, i) =>
           step.rakah &&
-          !/standing|tasleem/.test(step.posture) &&
+          !/intention|tasleem/.test(step.posture) &&
           level(step.posture) !== level(steps[i - 1].posture),
       );
       expect(moves.map((step) => step.phrase)).toEqual(

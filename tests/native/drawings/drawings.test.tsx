@@ -13,7 +13,7 @@ const drawings = [
     <PostureDrawing key={name} posture={name} size={200} label={name} />
   )),
   ...Object.keys(WUDU_SCENES).map((name) => (
-    <WuduDrawing key={name} stage={name} size={200} label={name} />
+    <WuduDrawing key={`wudu ${name}`} stage={name} size={200} label={`wudu ${name}`} />
   )),
 ];
 
@@ -29,7 +29,7 @@ test('each posture and wudu stage is a labelled image unlike any other', async (
     return JSON.stringify([pathsOf(image).map(({ d }) => d), placementsOf(image)]);
   });
 
-  expect(new Set(pictures).size).toBe(23);
+  expect(new Set(pictures).size).toBe(25);
   expect(pictures.join()).not.toMatch(/NaN|undefined/);
 });
 
