@@ -5,13 +5,18 @@ const run = (id, templateId) => ({
   templateId,
   mode: 'practice',
   startedAt: Date.UTC(2027, 0, 1, id),
-  stepsDone: 0,
+  stepsDone: 1,
 });
 
 test('saving a run again replaces it', () => {
   const begun = withSession([run(0, 'isha')], run(1, 'fajr'));
   const further = { ...run(1, 'fajr'), stepsDone: 9 };
   expect(withSession(begun, further)).toEqual([further, run(0, 'isha')]);
+});
+
+test('a run that was left before its first step is not the last practice', () => {
+  const history = withSession([run(0, 'fajr')], { ...run(1, 'fajr'), stepsDone: 0 });
+  expect(lastSession(history, 'fajr')).toEqual(run(0, 'fajr'));
 });
 
 test('the history is capped, but keeps the last run of every prayer', () => {

@@ -25,5 +25,6 @@ export function withSession(
   return all.filter((each, i) => i < RECENT_SESSIONS || each === lastSession(all, each.templateId));
 }
 
+/** A prayer that was opened and closed again was not practised. */
 export const lastSession = (history: readonly PracticeSession[], templateId: TemplateId) =>
-  history.find((session) => session.templateId === templateId);
+  history.find((session) => session.templateId === templateId && session.stepsDone > 0);
