@@ -117,7 +117,7 @@ for (const [language, translation, words] of [
 }
 
 test('a verse is shared with its reference, or copied', async ({ page, context }) => {
-  const message = /^ٱ.+\n\nAllah, the Eternal Refuge\n\nAl-Ikhlas 112:2 \(.+ International\)$/;
+  const message = /^ٱ.+\n\nAllah, the Eternal Refuge\.\n\nAl-Ikhlas 112:2 \(.+ International\)$/;
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp(page, '/surah/112');
   await actionsOf(page, '112:2').click();

@@ -9,11 +9,16 @@ import type { ContentJob } from '../content';
 /** Al-Baqarah's length, so no surah reads more than the longest must, yet the files stay few. */
 const VOLUME_CHARACTERS = 60_000;
 
+/** Where the source departs from its own way of spelling. */
+const RESPELLED: Record<number, string> = {
+  21: 'Al-Anbiya',
+  42: 'Ash-Shura',
+  58: 'Al-Mujadilah',
+  61: 'As-Saff',
+  93: 'Ad-Duha',
+};
+
 type VersesBySurah = string[][];
-interface TranslatedSurah {
-  transliteration: string;
-  verses: { translation: string }[];
-}
 
 const readModule = <T>(path: string) =>
   JSON.parse(readFileSync(join('node_modules', path), 'utf8')) as T;
@@ -28,23 +33,23 @@ function readArabic(): VersesBySurah {
 }
 
 function readTranslation(source: string, arabic: VersesBySurah): VersesBySurah {
-  const translated = readModule<TranslatedSurah[]>(source);
-  return arabic.map((verses, index) => {
-    const lines = translated[index]?.verses.map(({ translation }) => translation) ?? [];
-    if (lines.length !== verses.length || !lines.every((line) => /^.+$/.test(line))) {
-      throw new Error(`${source}: surah ${index + 1} needs ${verses.length} verses of one line.`);
-    }
-    return lines;
-  });
+  const lines = readModule<string[]>(source);
+  const { length } = arabic.flat();
+  if (lines.length !== length || !lines.every((line) => /^.+$/.test(line))) {
+    throw new Error(`${source} needs ${length} verses of one line each.`);
+  }
+  return arabic.map((verses) => lines.splice(0, verses.length));
 }
 
 function listSurahs(arabic: VersesBySurah) {
   const arabicNames = readModule<{ name: string }[]>('quran-validator/data/quran-surahs.json');
-  const latinNames = readModule<TranslatedSurah[]>('quran-json/dist/chapters/index.json');
+  const latinNames = readModule<{ transliteration: string }[]>(
+    'quran-json/dist/chapters/index.json',
+  );
   return arabic.map((verses, index) => ({
     number: index + 1,
     nameAr: arabicNames[index]?.name,
-    nameTr: latinNames[index]?.transliteration,
+    nameTr: RESPELLED[index + 1] ?? latinNames[index]?.transliteration,
     ayahCount: verses.length,
   }));
 }

@@ -8,7 +8,7 @@ import { transformSync } from 'esbuild';
 import { quranTextFrom } from '@/src/core/application/quran/quranText';
 import { SURAHS } from '@/src/core/domain/quran/surahs';
 import { translationFor, TRANSLATIONS } from '@/src/core/domain/quran/translations';
-import { withPausesJoined } from '@/src/core/domain/quran/verses';
+import { verseReference, withPausesJoined } from '@/src/core/domain/quran/verses';
 
 /** The index that the app bundles, with each asset as its path. */
 function shippedVolumes() {
@@ -37,14 +37,31 @@ test('the Arabic that ships is the Uthmani text, to the byte', async () => {
   expect((await quran.read(2, 'en-saheeh')).basmala).toBe(arabic[0]);
 });
 
-test.each(TRANSLATIONS)('$id stands beside the right verses, unchanged', async ({ id, source }) => {
-  const expected = JSON.parse(readFileSync(join('node_modules', source), 'utf8')).flatMap((surah) =>
-    surah.verses.map((verse) => `${surah.id}:${verse.id} ${verse.translation}`),
+const readModule = (path) => JSON.parse(readFileSync(join('node_modules', path), 'utf8'));
+
+test.each(TRANSLATIONS)('$id is its source, unchanged', async ({ id, source }) => {
+  expect((await everyVerse(id)).map((verse) => verse.translation)).toEqual(readModule(source));
+});
+
+// quran-json numbers its verses, but strips their outer punctuation and one opening "Y".
+test.each([
+  ['en-saheeh', 'en', []],
+  ['fr-hamidullah', 'fr', []],
+  ['es-garcia', 'es', ['26:69']],
+  ['ru-kuliev', 'ru', []],
+])('%s has the words of a second copy, beside the same verses', async (id, language, known) => {
+  const second = readModule(`quran-json/dist/quran_${language}.json`);
+  const wordsOf = (text) => text.match(/[\p{L}\p{N}]+/gu).join(' ');
+  const differing = (await everyVerse(id)).filter(
+    ({ surah, ayah, translation }) =>
+      wordsOf(translation) !== wordsOf(second[surah - 1].verses[ayah - 1].translation),
   );
-  const shipped = await everyVerse(id);
-  expect(shipped.map((verse) => `${verse.surah}:${verse.ayah} ${verse.translation}`)).toEqual(
-    expected,
-  );
+  expect(differing.map(verseReference)).toEqual(known);
+});
+
+test('a question keeps its mark', async () => {
+  const { verses } = await quran.read(95, 'en-saheeh');
+  expect(verses[7].translation).toBe('Is not Allah the most just of judges?');
 });
 
 test('drawing keeps each pause mark with its word, and changes nothing else', async () => {

@@ -1,28 +1,28 @@
-/** One entry adds a translation. `source` names a JSON module laid out as in `quran-json`. */
+/** One entry adds a translation. `source` names a JSON list of its 6,236 verses. */
 export const TRANSLATIONS = [
   {
     id: 'en-saheeh',
     language: 'en',
     name: 'English · Saheeh International',
-    source: 'quran-json/dist/quran_en.json',
+    source: '@ghoran/translation/json/en/tanzil-sahih.json',
   },
   {
     id: 'fr-hamidullah',
     language: 'fr',
     name: 'Français · Muhammad Hamidullah',
-    source: 'quran-json/dist/quran_fr.json',
+    source: '@ghoran/translation/json/fr/tanzil-hamidullah.json',
   },
   {
     id: 'es-garcia',
     language: 'es',
     name: 'Español · Muhammad Isa García',
-    source: 'quran-json/dist/quran_es.json',
+    source: '@ghoran/translation/json/es/tanzil-garcia.json',
   },
   {
     id: 'ru-kuliev',
     language: 'ru',
     name: 'Русский · Эльмир Кулиев',
-    source: 'quran-json/dist/quran_ru.json',
+    source: '@ghoran/translation/json/ru/tanzil-kuliev.json',
   },
 ] as const;
 
