@@ -3,8 +3,7 @@ import '../global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppStack } from '@/components/navigation/AppStack';
-import { ICON_FONT } from '@/components/ui/Icon';
-import { useTypeface } from '@/hooks/useTypeface';
+import { useIconFont } from '@/components/ui/Icon';
 import { AppProviders } from '@/providers/AppProviders';
 import { deviceServices } from '@/src/core/infrastructure/services';
 
@@ -12,6 +11,6 @@ void preventAutoHideAsync();
 
 export default function Root() {
   // Loads beside the stored data. An icon drawn any sooner would be drawn twice.
-  const iconsReady = useTypeface(ICON_FONT);
+  const iconsReady = useIconFont();
   return <AppProviders services={deviceServices}>{iconsReady && <AppStack />}</AppProviders>;
 }

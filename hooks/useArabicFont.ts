@@ -1,7 +1,7 @@
 import { AmiriQuran_400Regular } from '@expo-google-fonts/amiri-quran/400Regular';
 
-import { useTypeface } from './useTypeface';
+import { typefaceHook } from './typefaceHook';
 
 export const ARABIC_FONT = 'AmiriQuran';
 
-export const useArabicFont = () => useTypeface({ [ARABIC_FONT]: AmiriQuran_400Regular });
+export const useArabicFont = typefaceHook({ [ARABIC_FONT]: AmiriQuran_400Regular });

@@ -17,7 +17,7 @@ const IN_ARABIC = Platform.select({
   default: { accessibilityLanguage: 'ar' },
 });
 
-export function ArabicText({ size = 28, centred, style, ...rest }: Props) {
+export function ArabicText({ size = 28, centred, style, children, ...rest }: Props) {
   const fontReady = useArabicFont();
   return (
     <Txt
@@ -25,7 +25,6 @@ export function ArabicText({ size = 28, centred, style, ...rest }: Props) {
       style={[
         {
           fontFamily: fontReady ? ARABIC_FONT : undefined,
-          opacity: fontReady ? 1 : 0,
           fontSize: size,
           lineHeight: size * LINE_HEIGHT,
           writingDirection: 'rtl',
@@ -35,6 +34,9 @@ export function ArabicText({ size = 28, centred, style, ...rest }: Props) {
       ]}
       {...IN_ARABIC}
       {...rest}
-    />
+    >
+      {/* An empty line until then: shaping it in a fallback face is slow, and would flash. */}
+      {fontReady ? children : '\u00a0'}
+    </Txt>
   );
 }

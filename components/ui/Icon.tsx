@@ -1,6 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { memo } from 'react';
 
+import { typefaceHook } from '@/hooks/typefaceHook';
 import { usePalette } from '@/providers/PaletteProvider';
 
 import type { Tone } from './Txt';
@@ -13,7 +14,7 @@ interface Props {
   tone?: Tone;
 }
 
-export const ICON_FONT = Feather.font;
+export const useIconFont = typefaceHook(Feather.font);
 
 /** Decorative: the control around it carries the label. */
 export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: Props) {
