@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useClockFormat } from '@/hooks/useClockFormat';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
-import { usePrayerTimes } from '@/providers/TimesProvider';
+import { usePrayerTimes, type PlaceTimes } from '@/providers/TimesProvider';
 import { methodOf, type Calculation } from '@/src/core/domain/times/calculation';
 import { computeDay } from '@/src/core/domain/times/computeDay';
 import { METHOD_IDS, METHODS, suggestFor, type MethodId } from '@/src/core/domain/times/methods';
@@ -20,11 +20,10 @@ interface Props {
   onChange(method: MethodId): void;
 }
 
-function MethodChoices({ calculation, onChange }: Props) {
+function MethodChoices({ calculation, onChange, times }: Props & { times: PlaceTimes | null }) {
   const t = useT();
   const language = useLanguage();
   const clockText = useClockFormat();
-  const times = usePrayerTimes();
   const suggested = times && suggestFor(times.place.country).method;
 
   function preview(method: MethodId) {
@@ -69,6 +68,17 @@ export function MethodPicker({ calculation, onChange }: Props) {
     anglesText(method, t, language),
     ...(method.group === 'unchecked' ? [t('settings.method.groups.unchecked')] : []),
   ];
+  // The new times are drawn first, and the closing list of previews after them.
+  const choices = useDeferredValue(
+    <MethodChoices
+      times={usePrayerTimes()}
+      calculation={calculation}
+      onChange={(chosen) => {
+        onChange(chosen);
+        setOpen(false);
+      }}
+    />,
+  );
   return (
     <>
       <Row
@@ -78,13 +88,7 @@ export function MethodPicker({ calculation, onChange }: Props) {
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={t('settings.method.title')} onClose={() => setOpen(false)}>
-        <MethodChoices
-          calculation={calculation}
-          onChange={(chosen) => {
-            onChange(chosen);
-            setOpen(false);
-          }}
-        />
+        {choices}
       </Sheet>
     </>
   );

@@ -1,7 +1,7 @@
 const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'];
 
 /** The stored reminders with the named prayers on, with the adhan at the time unless changed. */
-export const choosing = (chosen) =>
+export const choosing = (chosen: Record<string, object>) =>
   Object.fromEntries(
     PRAYERS.map((prayer) => [
       prayer,
