@@ -83,6 +83,18 @@ test('"Continue reading" returns to the verse last on screen after a restart', a
   await expectAtTop(page, '18:13');
 });
 
+test('a reload stays at the verse last on screen, and a link goes to its own', async ({ page }) => {
+  await openApp(page, '/surah/18?ayah=10');
+  await expectAtTop(page, '18:10');
+  await verse(page, '18:12').evaluate((element) => element.scrollIntoView());
+  await expect.poll(async () => (await stored(page, 'readingPosition')).ayah).toBe(12);
+
+  await page.reload();
+  await expectAtTop(page, '18:12');
+  await page.goto('/surah/18?ayah=3');
+  await expectAtTop(page, '18:3');
+});
+
 test('a link to a surah or verse that does not exist leads back', async ({ page }) => {
   await openApp(page, '/surah/999');
   await expect(page.getByText('There is no such surah')).toBeVisible();

@@ -19,7 +19,7 @@ export function ReaderRoute() {
 
   if (place.kind === 'verse') {
     const key = `${place.surah.number}:${place.ayah}`;
-    return <SurahReader key={key} surah={place.surah} openAt={place.ayah} />;
+    return <SurahReader key={key} surah={place.surah} linkedAyah={place.ayah} />;
   }
 
   const surah = place.kind === 'noSuchVerse' ? place.surah : undefined;

@@ -5,13 +5,19 @@ import { Platform } from 'react-native';
 
 // Anchored, a row that is added at the top would arrive out of sight.
 const UNANCHORED = { disabled: true };
+// A screenful at once. By default it is two rows at a time, with a layout after each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 10 };
 
 export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
   // On web the rows of a covered screen measure zero, and FlashList would draw them all to fill it.
   const covered = !useIsFocused() && Platform.OS === 'web';
   return (
     <Activity mode={covered ? 'hidden' : 'visible'}>
-      <FlashList maintainVisibleContentPosition={UNANCHORED} {...props} />
+      <FlashList
+        maintainVisibleContentPosition={UNANCHORED}
+        overrideProps={FIRST_ROWS}
+        {...props}
+      />
     </Activity>
   );
 }

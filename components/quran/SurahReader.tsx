@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
 import { useArabicFont } from '@/hooks/useArabicFont';
 import { useLoaded } from '@/hooks/useLoaded';
+import { useOpeningAyah } from '@/hooks/useOpeningAyah';
 import { useQuranTranslation } from '@/hooks/useQuranTranslation';
 import { useReadingPosition } from '@/hooks/useReadingPosition';
 import { useRecitation } from '@/hooks/useRecitation';
@@ -22,8 +23,9 @@ import { SlowReadSpinner } from './SlowReadSpinner';
 import { VerseMenu } from './VerseMenu';
 import { VerseScroll } from './VerseScroll';
 
-export function SurahReader({ surah, openAt }: { surah: Surah; openAt: number }) {
+export function SurahReader({ surah, linkedAyah }: { surah: Surah; linkedAyah: number }) {
   const t = useT();
+  const openAt = useOpeningAyah(surah.number, linkedAyah);
   const { quranText } = useServices();
   const translation = useQuranTranslation().id;
   const read = useCallback(
