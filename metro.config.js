@@ -17,6 +17,8 @@ config.transformer.getTransformOptions = async () => ({
 const NEVER_RUN = {
   // NativeWind's `animate-` and `transition-` classes, which lint forbids.
   'react-native-reanimated': /react-native-css-interop/,
+  // Optional for the router's toolbar, which goes on without it.
+  'react-native-worklets': /optionalWorklets/,
   // The icons of the router's native tabs, with their 1 MB font.
   'expo-symbols': /materialIconConverter/,
 };
