@@ -17,7 +17,15 @@ const DEAD_ENDS = {
     '/player?prayer=witr3&witr=x',
     '/player?prayer=fajr&wudu=maybe',
   ],
-  'This link does not lead to a page': ['/nowhere', '/surah', '/settings/x', '/_sitemap'],
+  'This link does not lead to a page': [
+    '/nowhere',
+    '/surah',
+    '/settings/x',
+    '/_sitemap',
+    '/month?date=x',
+    '/month?date=2027-02-30',
+    '/month?date=1999-12-31',
+  ],
 };
 
 for (const [message, links] of Object.entries(DEAD_ENDS)) {
@@ -38,16 +46,15 @@ for (const [message, links] of Object.entries(DEAD_ENDS)) {
 
 test('the Pray tab opens on an unknown prayer, and keeps its choices', async ({ page }) => {
   await openApp(page, '/pray?prayer=x');
+  await expect(page.getByText('This link names a prayer')).toBeVisible();
   await expect(button(page, 'Start')).toBeVisible();
   expect(await stored(page, 'prayerOptions')).toBeUndefined();
 });
 
-for (const query of ['', '?date=x', '?date=2027-02-30', '?date=1999-12-31']) {
-  test(`/month${query} opens this month`, async ({ page }) => {
-    await openApp(page, `/month${query}`, { now: NOW });
-    await expect(page.getByText('January 2027').first()).toBeVisible();
-  });
-}
+test('/month without a date opens this month', async ({ page }) => {
+  await openApp(page, '/month', { now: NOW });
+  await expect(page.getByText('January 2027').first()).toBeVisible();
+});
 
 test('the place search gives no reason that it does not know', async ({ page }) => {
   await openApp(page, '/place?reason=x');

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { DeadEnd } from '@/components/navigation/DeadEnd';
 import { NoTimes } from '@/components/times/NoTimes';
 import { hijriMonthText } from '@/components/times/wording';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,16 +14,15 @@ import { capitalised, dateText } from '@/lib/formats';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { usePrayerTimes, type PlaceTimes } from '@/providers/TimesProvider';
 import { CALENDARS, monthRows, type CalendarName } from '@/src/core/application/times/monthRows';
-import { addDays, isSupportedDate } from '@/src/core/domain/calendar/civilDate';
+import { addDays, isSupportedDate, type CivilDate } from '@/src/core/domain/calendar/civilDate';
 import { hijriOf } from '@/src/core/domain/calendar/hijri';
 
 import { MonthTable } from './MonthTable';
 
-function MonthPages({ times }: { times: PlaceTimes }) {
+function MonthPages({ times, openAt }: { times: PlaceTimes; openAt?: CivilDate }) {
   const t = useT();
   const language = useLanguage();
-  const asked = String(useLocalSearchParams().date);
-  const [date, setDate] = useState(isSupportedDate(asked) ? asked : times.today);
+  const [date, setDate] = useState(openAt ?? times.today);
   const [calendar, setCalendar] = useState<CalendarName>('gregorian');
   const { site, settings } = times;
   const rows = useMemo(
@@ -78,9 +78,11 @@ function MonthPages({ times }: { times: PlaceTimes }) {
 export function MonthScreen() {
   const t = useT();
   const times = usePrayerTimes();
+  const asked = useLocalSearchParams().date?.toString();
+  if (asked !== undefined && !isSupportedDate(asked)) return <DeadEnd />;
   return (
     <Screen title={t('today.shortcuts.month')} subtitle={times?.place.name} scroll={!times}>
-      {times ? <MonthPages times={times} /> : <NoTimes />}
+      {times ? <MonthPages times={times} openAt={asked} /> : <NoTimes />}
     </Screen>
   );
 }

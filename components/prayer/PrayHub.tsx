@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
@@ -40,7 +41,7 @@ export function PrayHub() {
     value: options[name],
     onChange(value: PrayerOptions[Name]) {
       // Without its parameter, the same link presets the prayer again.
-      if (preset) router.setParams({ prayer: undefined });
+      if (linked) router.setParams({ prayer: undefined });
       update((current) => ({ ...current, [name]: value }));
     },
   });
@@ -57,6 +58,7 @@ export function PrayHub() {
         />
       }
     >
+      {!!linked && !preset && <Banner message={t('prayer.player.badLink')} />}
       <Card rows>
         <Row
           icon="droplet"

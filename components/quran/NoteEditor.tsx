@@ -13,19 +13,11 @@ import { useStore } from '@/providers/StoreProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { keepBookmark } from '@/src/core/application/quran/bookmarkShelves';
 import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
-import {
-  NOTE_CODE_UNIT_LIMIT,
-  NOTE_LIMIT,
-  noteLength,
-  noteProblem,
-} from '@/src/core/domain/quran/note';
+import { LONGEST_DRAFT, NOTE_LIMIT, noteLength, noteProblem } from '@/src/core/domain/quran/note';
 import { sameVerse, verseTitle, type VerseAddress } from '@/src/core/domain/quran/verses';
 import { randomId } from '@/src/core/domain/randomId';
 
 type Stage = 'editing' | 'asking' | 'discarding' | 'closing';
-
-// Past what can be saved, so that text is refused with a message before any is cut.
-const LONGEST_DRAFT = NOTE_CODE_UNIT_LIMIT + 1000;
 
 export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): void }) {
   const t = useT();
