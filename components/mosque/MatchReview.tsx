@@ -57,7 +57,8 @@ export function MatchReview({ match, zone, onEdit }: Props) {
     times.some(({ mosque, before, after }) => mosque === undefined && before !== after),
   );
 
-  const footer = inForce(match.calculation) ? (
+  const applied = inForce(match.calculation);
+  const footer = applied ? (
     <>
       <AlertText tone="ink" className="text-center">
         {t(undo ? 'mosque.applied' : 'mosque.alreadyInUse')}
@@ -81,7 +82,7 @@ export function MatchReview({ match, zone, onEdit }: Props) {
   );
 
   return (
-    <Screen title={t('mosque.title')} onBack={onEdit} footer={footer}>
+    <Screen title={t('mosque.title')} onBack={onEdit} footer={footer} footerKey={String(applied)}>
       <Verdict match={match} />
       {movesUntyped && <Banner message={t('mosque.verdict.untypedMove')} />}
       {match.days.map(({ date, times }) => {

@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/providers/DeviceProvider';
 import { PaletteScope, usePalette } from '@/providers/PaletteProvider';
 
+import { TapShield } from './TapShield';
 import { ToastOutlet } from './ToastOutlet';
 
 export interface OverlayProps extends PropsWithChildren {
@@ -46,15 +47,16 @@ const EASE_OUT = Easing.bezier(0.16, 1, 0.3, 1);
 /** Tells an overlay that another has opened over it. */
 const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
 
-/** The scrim and motion that sheets and dialogs share. */
-export function Overlay({
-  open,
-  title,
-  onClose,
-  onClosed,
-  place,
-  children,
-}: OverlayProps & { place: keyof typeof PLACES }) {
+type PlacedProps = OverlayProps & { place: keyof typeof PLACES };
+
+/** The scrim and motion that sheets and dialogs share. It costs nothing until it first opens. */
+export function Overlay(props: PlacedProps) {
+  const [needed, setNeeded] = useState(props.open);
+  if (props.open && !needed) setNeeded(true);
+  return needed && <AnimatedModal {...props} />;
+}
+
+function AnimatedModal({ open, title, onClose, onClosed, place, children }: PlacedProps) {
   const { rise, openMs, closeMs, frame } = PLACES[place];
   const reducedMotion = useReducedMotion();
   const palette = usePalette();
@@ -132,6 +134,7 @@ export function Overlay({
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastOutlet />
+        <TapShield />
       </PaletteScope>
     </Modal>
   );

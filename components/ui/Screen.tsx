@@ -8,6 +8,7 @@ import { useT } from '@/providers/LanguageProvider';
 
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
+import { TapShield } from './TapShield';
 import { ToastOutlet } from './ToastOutlet';
 import { Txt } from './Txt';
 
@@ -21,6 +22,8 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
+  /** Changes when other buttons take the footer's place. */
+  footerKey?: string;
   /** False for a screen that brings its own list. */
   scroll?: boolean;
 }
@@ -32,6 +35,7 @@ export function Screen({
   onBack = goBack,
   actions,
   footer,
+  footerKey,
   scroll = true,
   children,
 }: Props) {
@@ -81,7 +85,12 @@ export function Screen({
         ) : (
           <View className="w-full max-w-page flex-1 self-center">{children}</View>
         )}
-        {footer && <View className="w-full max-w-page gap-2 self-center px-4 py-3">{footer}</View>}
+        {footer && (
+          <View className="w-full max-w-page gap-2 self-center px-4 py-3">
+            {footer}
+            <TapShield key={footerKey} />
+          </View>
+        )}
       </KeyboardAvoidingView>
       {kind === 'modal' && <ToastOutlet />}
     </View>
