@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
 import type { SurahText } from '@/src/core/application/quran/quranText';
 import type { Surah } from '@/src/core/domain/quran/surahs';
 import type { VerseText } from '@/src/core/domain/quran/verses';
@@ -26,7 +27,8 @@ const WIDEST_COLUMN = 640;
 const rowOf = (ayah: number) => (ayah > 1 ? ayah : 0);
 
 export function VerseScroll({ surah, text, openAt, recitedAyah, onAyahInView, onActions }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
 
   const perCharacter =
     (AREA_PER_ARABIC_CHARACTER * fontScale ** 2) / Math.min(width, WIDEST_COLUMN);

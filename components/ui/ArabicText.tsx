@@ -1,6 +1,7 @@
 import { Platform, type TextProps } from 'react-native';
 
 import { ARABIC_FONT, useArabicFont } from '@/hooks/useArabicFont';
+import { useTextScale } from '@/hooks/useTextScale';
 
 import { Txt, type Tone } from './Txt';
 
@@ -19,14 +20,17 @@ const IN_ARABIC = Platform.select({
 
 export function ArabicText({ size = 28, centred, style, children, ...rest }: Props) {
   const fontReady = useArabicFont();
+  const scale = useTextScale();
+  // Phones enlarge it themselves.
+  const fontSize = Platform.OS === 'web' ? size * scale : size;
   return (
     <Txt
       variant="custom"
       style={[
         {
           fontFamily: fontReady ? ARABIC_FONT : undefined,
-          fontSize: size,
-          lineHeight: size * LINE_HEIGHT,
+          fontSize,
+          lineHeight: fontSize * LINE_HEIGHT,
           writingDirection: 'rtl',
           textAlign: centred ? 'center' : 'right',
         },
