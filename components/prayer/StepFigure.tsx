@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Activity, memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PostureDrawing } from '@/components/drawings/PostureDrawing';
@@ -13,6 +13,7 @@ import type { Step } from '@/src/core/domain/prayer/steps';
 
 interface Props {
   step: Step;
+  next?: Step;
   round: number;
   unheard: boolean;
 }
@@ -31,13 +32,17 @@ const StepDrawing = memo(function StepDrawing({
   return posture && <PostureDrawing posture={posture} size={size} label={label} />;
 });
 
-export function StepFigure({ step, round, unheard }: Props) {
+const sceneOf = ({ posture, stage }: Step) => `${posture} ${stage}`;
+
+export function StepFigure({ step, next, round, unheard }: Props) {
   const t = useT();
   const { width, height } = useWindowDimensions();
   const scale = useTextScale();
   const { posture, stage, recitation, phrase, repeat } = step;
   const stacked = height / scale >= TALL_SCREEN || !(posture ?? stage);
   const size = Math.round(stacked ? height / 4 : Math.min(width * 0.42, height / 4));
+  // The next drawing is made out of sight while this step lasts.
+  const drawn = next && sceneOf(next) !== sceneOf(step) ? [step, next] : [step];
   const name = t(`prayer.steps.${step.action}.name`, {
     surah: recitation && t(`prayer.surahs.${recitation.surah}`),
   });
@@ -59,7 +64,11 @@ export function StepFigure({ step, round, unheard }: Props) {
       style={{ flexGrow: 0 }}
       contentContainerClassName={`items-center justify-center gap-x-3 gap-y-2 px-4 py-2 ${stacked ? '' : 'flex-row flex-wrap'}`}
     >
-      <StepDrawing posture={posture} stage={stage} size={size} />
+      {drawn.map((one) => (
+        <Activity key={sceneOf(one)} mode={one === step ? 'visible' : 'hidden'}>
+          <StepDrawing posture={one.posture} stage={one.stage} size={size} />
+        </Activity>
+      ))}
       <View
         className={`max-w-full gap-1 ${stacked ? 'items-center' : 'grow basis-32'}`}
         style={{ minWidth: Math.min(128 * scale, width - 32) }}

@@ -85,7 +85,12 @@ export function StepScreen({ title, player, state, mode, counter, menu, children
           />
         </View>
       </View>
-      <StepFigure step={step} round={state.round} unheard={state.unheard} />
+      <StepFigure
+        step={step}
+        next={state.steps[state.index + 1]}
+        round={state.round}
+        unheard={state.unheard}
+      />
       <Scroller
         {...scrollerProps}
         className="min-h-32 flex-1 border-y border-line"
