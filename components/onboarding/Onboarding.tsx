@@ -100,6 +100,7 @@ export function Onboarding() {
       key={step}
       kind={index ? 'page' : 'first'}
       title={t(`settings.onboarding.titles.${step}`)}
+      subtitle={index ? undefined : t('common.appName')}
       onBack={() => setIndex(index - 1)}
       footer={footer}
     >

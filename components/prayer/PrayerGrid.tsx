@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
+import { useTextScale } from '@/hooks/useTextScale';
 import { prayerName, rakahsText } from '@/lib/prayerNames';
 import { useT } from '@/providers/LanguageProvider';
 import { TEMPLATE_IDS, type TemplateId } from '@/src/core/domain/prayer/templates';
@@ -12,6 +13,7 @@ interface Props {
 
 export function PrayerGrid({ value, onChange }: Props) {
   const t = useT();
+  const scale = useTextScale();
   return (
     <View
       role="radiogroup"
@@ -26,7 +28,8 @@ export function PrayerGrid({ value, onChange }: Props) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(id)}
-            className={`min-h-16 min-w-[31%] grow items-center justify-center rounded-lg border p-2 active:opacity-70 ${chosen ? 'border-accent bg-accent' : 'border-line bg-card'}`}
+            style={{ flexBasis: `${Math.min(100, 31 * scale)}%` }}
+            className={`min-h-16 grow items-center justify-center rounded-lg border p-2 active:opacity-70 ${chosen ? 'border-accent bg-accent' : 'border-line bg-card'}`}
           >
             <Txt variant="strong" tone={chosen ? 'onAccent' : 'ink'}>
               {prayerName(id, t)}

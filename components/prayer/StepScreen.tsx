@@ -94,7 +94,7 @@ export function StepScreen({ title, player, state, mode, counter, menu, children
       <Scroller
         {...scrollerProps}
         className="min-h-32 flex-1 border-y border-line"
-        contentContainerClassName="grow gap-2 px-4 py-2"
+        contentContainerClassName="grow select-none gap-2 px-4 py-2"
         testID={`step-${state.index}`}
       >
         <Txt variant={step.phrase ? 'small' : 'body'} className="text-center">

@@ -17,6 +17,8 @@ interface Props {
   startAyah?(): number;
 }
 
+const FLOATING = { boxShadow: '0 2px 12px rgba(15, 23, 42, 0.12)' };
+
 export const RecitationBar = memo(function RecitationBar({ recitation, startAyah }: Props) {
   const t = useT();
   const { status, ayah, track } = recitation;
@@ -34,7 +36,7 @@ export const RecitationBar = memo(function RecitationBar({ recitation, startAyah
 
   const title =
     ayah === null
-      ? t('recitation.listen')
+      ? t('recitation.title')
       : status === 'loading'
         ? t('recitation.loading')
         : t('recitation.verseOf', { ayah, total: ayahCount });
@@ -44,6 +46,7 @@ export const RecitationBar = memo(function RecitationBar({ recitation, startAyah
       role="group"
       aria-label={t('recitation.title')}
       className="mx-3 mb-3 mt-1 rounded-lg border border-line bg-card p-2"
+      style={FLOATING}
     >
       {ayah !== null && <SeekBar recitation={recitation} />}
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">

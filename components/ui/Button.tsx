@@ -10,6 +10,7 @@ const KINDS = {
   filled: { ground: 'bg-accent', tone: 'onAccent' },
   quiet: { ground: 'border border-line bg-quiet', tone: 'ink' },
   plain: { ground: '', tone: 'accent' },
+  onInk: { ground: '', tone: 'page' },
   danger: { ground: 'bg-danger', tone: 'onAccent' },
 } as const;
 

@@ -37,7 +37,7 @@ export function Field({ label, hideLabel, icon, hint, error, className = '', ...
           placeholderTextColor={palette.muted}
           keyboardAppearance={scheme}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`w-full rounded-lg border bg-card py-2.5 pr-3 text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${hasIcon ? 'pl-10' : 'pl-3'} ${error ? 'border-danger' : 'border-outline'}`}
+          className={`w-full border py-2.5 pr-3 text-[1rem] text-ink ${hideLabel ? 'rounded-xl bg-quiet' : 'rounded-lg bg-card'} ${input.multiline ? 'min-h-24' : 'min-h-12'} ${hasIcon ? 'pl-10' : 'pl-3'} ${error ? 'border-danger' : 'border-outline'}`}
           {...input}
         />
         {hasIcon && (

@@ -29,15 +29,15 @@ export function ToastOutlet() {
     >
       <View
         role="alert"
-        className="min-h-12 w-full max-w-dialog flex-row items-center rounded-lg border border-outline bg-card pl-4 pr-1"
+        className="min-h-12 w-full max-w-dialog flex-row items-center rounded-lg bg-ink pl-4 pr-1"
       >
         <View className="flex-1 flex-row flex-wrap items-center justify-between">
-          <Txt variant="small" className="max-w-full py-3 pr-3">
+          <Txt variant="small" tone="page" className="max-w-full py-3 pr-3">
             {message}
           </Txt>
           {action && (
             <Button
-              kind="plain"
+              kind="onInk"
               label={action.label}
               className="ml-auto"
               onPress={() => {
@@ -47,7 +47,7 @@ export function ToastOutlet() {
             />
           )}
         </View>
-        {lasting && <IconButton icon="x" label={t('common.close')} onPress={dismiss} />}
+        {lasting && <IconButton icon="x" tone="page" label={t('common.close')} onPress={dismiss} />}
       </View>
     </View>
   );

@@ -20,6 +20,8 @@ const TONES = {
   danger: 'text-danger',
   onAccent: 'text-onAccent',
   onHero: 'text-onHero',
+  /** On an `ink` ground. */
+  page: 'text-page',
 };
 
 export type Tone = keyof typeof TONES;
