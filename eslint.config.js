@@ -1,6 +1,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const { UNUSED_COMPONENTS } = require('./scripts/bundle/unusedComponents');
+
 const MISSING_ON_HERMES = 'Hermes lacks this, or gets it wrong on iOS.';
 const PURE_IMPORTS = [
   '\\.',
@@ -37,6 +39,14 @@ module.exports = defineConfig([
           (property) => ({ object: 'Intl', property }),
         ),
       ].map((rule) => (rule === 'error' ? rule : { ...rule, message: MISSING_ON_HERMES })),
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: UNUSED_COMPONENTS,
+          message: 'The web build leaves this out. Take it off the list in unusedComponents.js.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {
