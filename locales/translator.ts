@@ -24,13 +24,22 @@ const STRINGS: Record<Language, () => Promise<{ strings: object }>> = {
   it: () => import('./it'),
 };
 
+/** i18next's look-ups were a tenth of each redraw, and most have no values to fill in. */
+function withPlainStringsKept(t: Translate) {
+  const lookUp = t as (key: string, values?: object) => string;
+  const kept: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? lookUp(key, values) : (kept[key] ??= lookUp(key))) as Translate;
+}
+
 export async function loadTranslator(language: Language): Promise<Translate> {
   const { strings } = await STRINGS[language]();
-  return createInstance().init({
+  const t = await createInstance().init({
     lng: language,
     fallbackLng: false,
     resources: { [language]: { translation: strings } },
     // React shows text as text already.
     interpolation: { escapeValue: false },
   });
+  return withPlainStringsKept(t);
 }

@@ -21,7 +21,7 @@ import { useToast } from './ToastProvider';
 
 const [RemindersContext, useReminders] =
   requiredContext<ReturnType<typeof useReminderControls>>('RemindersProvider');
-export { useReminders };
+export { RemindersContext, useReminders };
 
 export function RemindersProvider({ children }: PropsWithChildren) {
   return <RemindersContext value={useReminderControls()}>{children}</RemindersContext>;

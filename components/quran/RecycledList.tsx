@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 const UNANCHORED = { disabled: true };
 // A screenful at once. By default it is two rows at a time, with a layout after each pair.
 const FIRST_ROWS = { initialDrawBatchSize: 10 };
+/** FlashList's own distance on phones. On web it is twice that. */
+const DRAWN_AHEAD = 250;
 
 export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
   // On web the rows of a covered screen measure zero, and FlashList would draw them all to fill it.
@@ -16,6 +18,7 @@ export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashList
       <FlashList
         maintainVisibleContentPosition={UNANCHORED}
         overrideProps={FIRST_ROWS}
+        drawDistance={DRAWN_AHEAD}
         {...props}
       />
     </Activity>

@@ -7,23 +7,29 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useCalculationChange } from '@/hooks/useCalculationChange';
 import { useRecordPart } from '@/hooks/useRecord';
 import { useT } from '@/providers/LanguageProvider';
-import { useStore } from '@/providers/StoreProvider';
 import { calculationRecord } from '@/src/core/application/times/calculationRecord';
 import { DEFAULT_CALCULATION } from '@/src/core/domain/times/calculation';
 import { TIME_NAMES } from '@/src/core/domain/times/names';
 
+function ClearButton() {
+  const t = useT();
+  const change = useCalculationChange();
+  const adjusted = useRecordPart(calculationRecord, isAdjusted);
+  return (
+    <Button
+      kind="plain"
+      label={t('settings.adjustments.clear')}
+      disabled={!adjusted}
+      onPress={() => change({ adjustments: DEFAULT_CALCULATION.adjustments })}
+    />
+  );
+}
+
 export const AdjustmentSettings = memo(function AdjustmentSettings(day: AdjustedDay) {
   const t = useT();
-  const store = useStore();
-  const adjusted = useRecordPart(calculationRecord, isAdjusted);
-  const clear = () =>
-    store.update(calculationRecord, (calculation) => ({
-      ...calculation,
-      adjustments: DEFAULT_CALCULATION.adjustments,
-    }));
-
   return (
     <Section
       icon="sliders"
@@ -39,12 +45,7 @@ export const AdjustmentSettings = memo(function AdjustmentSettings(day: Adjusted
         {TIME_NAMES.map((name) => (
           <AdjustmentStepper key={name} name={name} title={t(`common.times.${name}`)} {...day} />
         ))}
-        <Button
-          kind="plain"
-          label={t('settings.adjustments.clear')}
-          disabled={!adjusted}
-          onPress={clear}
-        />
+        <ClearButton />
       </Card>
     </Section>
   );

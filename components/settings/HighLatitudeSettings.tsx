@@ -1,21 +1,27 @@
+import { memo } from 'react';
+
 import { Card } from '@/components/ui/Card';
 import { Picker } from '@/components/ui/Picker';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
-import { useRecord } from '@/hooks/useRecord';
+import { useCalculationChange } from '@/hooks/useCalculationChange';
 import { useT } from '@/providers/LanguageProvider';
-import { usePrayerTimes } from '@/providers/TimesProvider';
-import { calculationRecord } from '@/src/core/application/times/calculationRecord';
+import type { PlaceTimes } from '@/providers/TimesProvider';
 import { rulesInEffect } from '@/src/core/application/times/effects';
-import { HIGH_LAT_RULES, POLAR_RULES } from '@/src/core/domain/times/calculation';
+import { HIGH_LAT_RULES, POLAR_RULES, type Calculation } from '@/src/core/domain/times/calculation';
 
-export function HighLatitudeSettings() {
+type Rule = keyof ReturnType<typeof rulesInEffect>;
+
+interface RulesProps extends Pick<Calculation, Rule> {
+  /** The names of the rules that change nothing today, as one string so that it compares. */
+  idle: string;
+}
+
+const Rules = memo(function Rules({ idle, ...calculation }: RulesProps) {
   const t = useT();
-  const times = usePrayerTimes();
-  const [calculation, setCalculation] = useRecord(calculationRecord);
-  const inEffect = times && rulesInEffect(times.today, times.site, calculation);
-  const remark = (rule: keyof NonNullable<typeof inEffect>) =>
-    inEffect && !inEffect[rule] ? t('settings.highLatitudes.noEffect') : undefined;
+  const change = useCalculationChange();
+  const remark = (rule: Rule) =>
+    idle.includes(rule) ? t('settings.highLatitudes.noEffect') : undefined;
 
   return (
     <Section
@@ -33,7 +39,7 @@ export function HighLatitudeSettings() {
             label: t(`common.highLatRules.${value}`),
             detail: t(`settings.highLatitudes.rules.${value}`),
           }))}
-          onChange={(highLatRule) => setCalculation({ ...calculation, highLatRule })}
+          onChange={(highLatRule) => change({ highLatRule })}
         />
         <Toggle
           title={t('settings.highLatitudes.limit')}
@@ -41,7 +47,7 @@ export function HighLatitudeSettings() {
             .filter(Boolean)
             .join('\n')}
           value={calculation.limitShortNights}
-          onChange={(limitShortNights) => setCalculation({ ...calculation, limitShortNights })}
+          onChange={(limitShortNights) => change({ limitShortNights })}
         />
         <Picker
           label={t('settings.highLatitudes.polar')}
@@ -52,9 +58,22 @@ export function HighLatitudeSettings() {
             value,
             label: t(`settings.highLatitudes.polarRules.${value}`),
           }))}
-          onChange={(polarRule) => setCalculation({ ...calculation, polarRule })}
+          onChange={(polarRule) => change({ polarRule })}
         />
       </Card>
     </Section>
   );
+});
+
+export function HighLatitudeSettings({
+  calculation,
+  times,
+}: {
+  calculation: Calculation;
+  times: PlaceTimes | null;
+}) {
+  const { highLatRule, limitShortNights, polarRule } = calculation;
+  const inEffect = times ? rulesInEffect(times.today, times.site, calculation) : {};
+  const idle = Object.entries(inEffect).flatMap(([rule, matters]) => (matters ? [] : rule));
+  return <Rules {...{ highLatRule, limitShortNights, polarRule }} idle={idle.join()} />;
 }

@@ -3,10 +3,10 @@ import { useEffect, useMemo } from 'react';
 import { isAdjusted } from '@/components/times/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useCalculationChange } from '@/hooks/useCalculationChange';
 import { useRecord } from '@/hooks/useRecord';
 import { useT } from '@/providers/LanguageProvider';
 import type { PlaceTimes } from '@/providers/TimesProvider';
-import { calculationRecord } from '@/src/core/application/times/calculationRecord';
 import { offersShortNightLimit } from '@/src/core/application/times/effects';
 import { offersRecord } from '@/src/core/application/times/todayRecords';
 import { DEFAULT_CALCULATION } from '@/src/core/domain/times/calculation';
@@ -15,7 +15,7 @@ import { suggestFor } from '@/src/core/domain/times/methods';
 /** After a move to a country with another method. Asr stays: it follows a school, not a place. */
 export function MethodOffer({ times: { place, settings } }: { times: PlaceTimes }) {
   const t = useT();
-  const [, setCalculation] = useRecord(calculationRecord);
+  const change = useCalculationChange();
   const [offers, setOffers] = useRecord(offersRecord);
   const { method } = suggestFor(place.country);
   const moved = place.country !== '' && place.country !== offers.methodCountry;
@@ -40,9 +40,7 @@ export function MethodOffer({ times: { place, settings } }: { times: PlaceTimes 
       <Button kind="quiet" label={t('today.methodOffer.keep')} onPress={settle} />
       <Button
         label={t('today.methodOffer.accept')}
-        onPress={() =>
-          setCalculation({ ...settings, method, adjustments: DEFAULT_CALCULATION.adjustments })
-        }
+        onPress={() => change({ method, adjustments: DEFAULT_CALCULATION.adjustments })}
       />
     </Banner>
   );
@@ -54,7 +52,7 @@ export function ShortNightOffer({
   times: PlaceTimes;
 }) {
   const t = useT();
-  const [, setCalculation] = useRecord(calculationRecord);
+  const change = useCalculationChange();
   const [offers, setOffers] = useRecord(offersRecord);
   const isShort = useMemo(
     () => offersShortNightLimit(today, site, settings),
@@ -76,7 +74,7 @@ export function ShortNightOffer({
       />
       <Button
         label={t('settings.highLatitudes.limit')}
-        onPress={() => setCalculation({ ...settings, limitShortNights: true })}
+        onPress={() => change({ limitShortNights: true })}
       />
     </Banner>
   );

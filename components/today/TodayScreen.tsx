@@ -1,5 +1,5 @@
-import { router, useIsFocused } from 'expo-router';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { memo, useMemo, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
@@ -10,8 +10,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useLaterIfCovered } from '@/hooks/useLaterIfCovered';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useT } from '@/providers/LanguageProvider';
+import { RemindersContext, useReminders } from '@/providers/RemindersProvider';
 import { usePrayerTimes, type PlaceTimes } from '@/providers/TimesProvider';
 import { nextPrayer } from '@/src/core/application/times/timetable';
 import type { CivilDate } from '@/src/core/domain/calendar/civilDate';
@@ -90,8 +92,11 @@ const TodayPage = memo(function TodayPage({ times }: { times: PlaceTimes | null 
 });
 
 export function TodayScreen() {
-  const times = usePrayerTimes();
-  // Under a settings page, Today waits for that page to be drawn first.
-  const laterTimes = useDeferredValue(times);
-  return <TodayPage times={useIsFocused() ? times : laterTimes} />;
+  const times = useLaterIfCovered(usePrayerTimes());
+  const reminders = useLaterIfCovered(useReminders());
+  return (
+    <RemindersContext value={reminders}>
+      <TodayPage times={times} />
+    </RemindersContext>
+  );
 }
