@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { openTour } from './access/inspect';
 import { TOURS } from './access/scenes';
-import { button, openApp } from './support';
+import { button, openApp, openTab } from './support';
 
 const originsOf = (...urls) => urls.filter(Boolean).map((url) => new URL(url).origin);
 
@@ -95,3 +95,17 @@ for (const [reducedMotion, rises] of [
     expect((await top(50)) > (await top(1000))).toBe(rises);
   });
 }
+
+test('the keyboard never reaches a covered tab or page', async ({ page }) => {
+  async function expectNoCoveredStop() {
+    for (let stop = 0; stop < 25; stop++) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+  }
+  await openApp(page);
+  await openTab(page, 'Learn');
+  await expectNoCoveredStop();
+  await button(page, 'Practice library').click();
+  await expectNoCoveredStop();
+});

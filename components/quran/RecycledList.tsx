@@ -1,7 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, type Ref } from 'react';
-import { Platform } from 'react-native';
+import type { Ref } from 'react';
 
 // Anchored, a row that is added at the top would arrive out of sight.
 const UNANCHORED = { disabled: true };
@@ -11,16 +9,12 @@ const FIRST_ROWS = { initialDrawBatchSize: 10 };
 const DRAWN_AHEAD = 250;
 
 export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
-  // On web the rows of a covered screen measure zero, and FlashList would draw them all to fill it.
-  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <Activity mode={covered ? 'hidden' : 'visible'}>
-      <FlashList
-        maintainVisibleContentPosition={UNANCHORED}
-        overrideProps={FIRST_ROWS}
-        drawDistance={DRAWN_AHEAD}
-        {...props}
-      />
-    </Activity>
+    <FlashList
+      maintainVisibleContentPosition={UNANCHORED}
+      overrideProps={FIRST_ROWS}
+      drawDistance={DRAWN_AHEAD}
+      {...props}
+    />
   );
 }

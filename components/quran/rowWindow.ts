@@ -92,7 +92,7 @@ export function rowWindow(guesses: number[], openAt: number, screenHeight: numbe
     isJustAhead: (row: number) => row >= top.row && row <= state.last,
 
     measured(row: number, height: number | undefined) {
-      // A covered screen measures as zero on web.
+      // A row that is not laid out yet keeps its guess.
       if (height) heights[row] = height;
     },
     resized(height: number) {
