@@ -109,6 +109,16 @@ test.each([
   expect([placeLabel(spot, language), areaLabel(spot, language)]).toEqual([label, area]);
 });
 
+test.each([
+  ['Tolima Department', 'en', 'Tolima Department'],
+  ['Tolima Department', 'es', 'Tolima'],
+  ['Municipality of Bled', 'it', 'Bled'],
+  ['Free State', 'fr', 'Free State'],
+])('the region "%s" reads in %s as "%s"', async (region, language, expected) => {
+  const city = { ...(await first('Ibagué')), region, localRegions: undefined };
+  expect(spotOf(city, language).region).toBe(expected);
+});
+
 test('the index finds just the keys that a scan finds', () => {
   const word = fc.string({ unit: fc.constantFrom(...'abяم'), minLength: 1, maxLength: 4 });
   fc.assert(

@@ -17,9 +17,15 @@ export interface Naming {
 /** How far away the nearest city may be and still lend a point its zone, its name or its country. */
 const REACH_KM = { zone: 10, name: 50, country: 500 };
 
+const KIND =
+  '(Province|Department|Region|District|County|Governorate|Municipality|State|Oblast|Parish|Prefecture|Division)';
+/** GeoNames says in English what kind of region some are: "Tolima Department". */
+const ENGLISH_KIND = new RegExp(`^${KIND} of (the )?|(?<!Free|Capital|Federal) ${KIND}$`);
+
 export function spotOf({ localNames, localRegions, ...city }: City, language: Language): Spot {
   const name = localNames?.[language] ?? city.name;
-  const region = localRegions?.[language] ?? (city.region === city.name ? name : city.region);
+  const listed = language === 'en' ? city.region : city.region.replace(ENGLISH_KIND, '');
+  const region = localRegions?.[language] ?? (listed === city.name ? name : listed);
   return { ...city, name, region };
 }
 
