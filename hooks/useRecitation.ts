@@ -2,13 +2,13 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
 import { useDownloads } from '@/providers/DownloadsProvider';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { createRecital } from '@/src/core/application/recitation/recital';
 import { reciterRecord } from '@/src/core/application/recitation/reciterRecord';
 import { streamOf } from '@/src/core/application/recitation/sources';
-import { surahOf } from '@/src/core/domain/quran/surahs';
+import { surahName } from '@/src/core/domain/quran/surahs';
 import { reciterName } from '@/src/core/domain/recitation/reciters';
 
 import { useObserved } from './useObserved';
@@ -24,6 +24,7 @@ export function useRecitation(surah: number) {
   const { sounds, bundledRecitation, recitationHost } = useServices();
   const downloads = useDownloads();
   const [reciterId] = useRecord(reciterRecord);
+  const title = surahName(surah, useLanguage());
   const toast = useToast();
   const unavailable = useT()('common.audioUnavailable');
 
@@ -35,11 +36,21 @@ export function useRecitation(surah: number) {
         bundledRecitation(track)?.load() ??
         downloads?.soundOf(track) ??
         streamOf(track, recitationHost),
-      lockScreen: { title: surahOf(surah)?.nameTr ?? '', artist: reciterName(reciterId) },
+      lockScreen: { title, artist: reciterName(reciterId) },
       onUnavailable: () => toast(unavailable),
     });
     return { track, ...controls };
-  }, [reciterId, surah, sounds, bundledRecitation, downloads, recitationHost, toast, unavailable]);
+  }, [
+    reciterId,
+    surah,
+    title,
+    sounds,
+    bundledRecitation,
+    downloads,
+    recitationHost,
+    toast,
+    unavailable,
+  ]);
 
   useFocusEffect(useCallback(() => recital.stop, [recital]));
   const state = useObserved(recital.state);

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { useRecord } from '@/hooks/useRecord';
 import { useVerseBookmark } from '@/hooks/useVerseBookmark';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { useToast } from '@/providers/ToastProvider';
@@ -21,6 +21,7 @@ type Stage = 'editing' | 'asking' | 'discarding' | 'closing';
 
 export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): void }) {
   const t = useT();
+  const language = useLanguage();
   const toast = useToast();
   const store = useStore();
   const { clock } = useServices();
@@ -55,7 +56,7 @@ export function NoteEditor({ verse, onGone }: { verse: VerseAddress; onGone(): v
   return (
     <Sheet
       open={stage !== 'closing'}
-      title={verseTitle(verse)}
+      title={verseTitle(verse, language)}
       onClose={() => (changed ? setStage('asking') : close())}
       onClosed={onGone}
       footer={<Button label={t('quran.note.save')} disabled={Boolean(problem)} onPress={save} />}

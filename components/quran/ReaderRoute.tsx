@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
+import { surahName } from '@/src/core/domain/quran/surahs';
 import { lookUpVerse } from '@/src/core/domain/quran/verses';
 import { westernDigits } from '@/src/core/domain/text';
 
@@ -14,6 +15,7 @@ const numberIn = (param: unknown) => Number(westernDigits(String(param)));
 
 export function ReaderRoute() {
   const t = useT();
+  const language = useLanguage();
   const { number, ayah } = useLocalSearchParams();
   const place = lookUpVerse(numberIn(number), numberIn(ayah || 1));
 
@@ -23,12 +25,13 @@ export function ReaderRoute() {
   }
 
   const surah = place.kind === 'noSuchVerse' ? place.surah : undefined;
+  const name = surah && surahName(surah.number, language);
   return (
-    <Screen title={surah?.nameTr ?? t('common.tabs.quran')}>
+    <Screen title={name ?? t('common.tabs.quran')}>
       <MissingPlace surah={surah}>
         {surah && (
           <Button
-            label={t('quran.missing.openSurah', { name: surah.nameTr })}
+            label={t('quran.missing.openSurah', { name })}
             onPress={() => router.setParams({ ayah: 1 })}
           />
         )}

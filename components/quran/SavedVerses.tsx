@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Scroller } from '@/components/ui/Scroller';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { useToast } from '@/providers/ToastProvider';
 import {
@@ -23,6 +23,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 const SavedVerse = memo(function SavedVerse({ bookmark }: { bookmark: VerseBookmark }) {
   const t = useT();
+  const language = useLanguage();
   const toast = useToast();
   const store = useStore();
   const openReader = useOpenReader();
@@ -40,7 +41,7 @@ const SavedVerse = memo(function SavedVerse({ bookmark }: { bookmark: VerseBookm
       <SwipeToDelete onDelete={discard}>
         <View className="select-none flex-row items-center rounded-lg border border-line bg-card pr-1">
           <Row
-            title={verseTitle(bookmark)}
+            title={verseTitle(bookmark, language)}
             detail={bookmark.note}
             trailing={null}
             className="flex-1"

@@ -3,13 +3,14 @@ import { Pressable, View } from 'react-native';
 
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Txt } from '@/components/ui/Txt';
-import { useT } from '@/providers/LanguageProvider';
-import type { Surah } from '@/src/core/domain/quran/surahs';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
+import { surahName, type Surah } from '@/src/core/domain/quran/surahs';
 
 import { useOpenReader } from './quranLinks';
 
 export const SurahEntry = memo(function SurahEntry({ surah }: { surah: Surah }) {
   const t = useT();
+  const language = useLanguage();
   const openReader = useOpenReader();
   return (
     <Pressable
@@ -25,7 +26,7 @@ export const SurahEntry = memo(function SurahEntry({ surah }: { surah: Surah }) 
       </View>
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
         <View className="max-w-full grow">
-          <Txt variant="strong">{surah.nameTr}</Txt>
+          <Txt variant="strong">{surahName(surah.number, language)}</Txt>
           <Txt variant="caption" tone="muted">
             {t('quran.verseCount', { count: surah.ayahCount })}
           </Txt>

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useRecord } from '@/hooks/useRecord';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { readingPositionRecord } from '@/src/core/application/quran/readerRecords';
 import { findInQuran, type Findings } from '@/src/core/domain/quran/findInQuran';
 import type { Surah } from '@/src/core/domain/quran/surahs';
@@ -27,12 +27,13 @@ const LONGEST_QUERY = 80;
 const renderSurah = ({ item }: { item: Surah }) => <SurahEntry surah={item} />;
 
 function VerseLink({ verse, ...row }: { verse: VerseAddress; title: string; icon: IconName }) {
+  const language = useLanguage();
   const openReader = useOpenReader();
   return (
     <Card rows className="mx-4 mb-4">
       <Row
         {...row}
-        detail={verseTitle(verse)}
+        detail={verseTitle(verse, language)}
         className="bg-wash"
         onPress={() => openReader(verse.surah, verse.ayah)}
       />

@@ -3,18 +3,19 @@ import { View } from 'react-native';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Txt } from '@/components/ui/Txt';
 import { useQuranTranslation } from '@/hooks/useQuranTranslation';
-import { useT } from '@/providers/LanguageProvider';
-import type { Surah } from '@/src/core/domain/quran/surahs';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
+import { surahName, type Surah } from '@/src/core/domain/quran/surahs';
 import { opensWithBasmala } from '@/src/core/domain/quran/verses';
 
 export function SurahOpening({ surah, basmala }: { surah: Surah; basmala: string }) {
   const t = useT();
+  const language = useLanguage();
   const translation = useQuranTranslation();
   return (
     <View className="gap-2 border-b border-line p-4">
       <View className="flex-row flex-wrap items-center justify-end gap-x-4">
         <View className="max-w-full grow">
-          <Txt variant="title">{surah.nameTr}</Txt>
+          <Txt variant="title">{surahName(surah.number, language)}</Txt>
           <Txt variant="small" tone="muted">
             {t('quran.verseCount', { count: surah.ayahCount })}
           </Txt>

@@ -11,11 +11,11 @@ import { useOpeningAyah } from '@/hooks/useOpeningAyah';
 import { useQuranTranslation } from '@/hooks/useQuranTranslation';
 import { useReadingPosition } from '@/hooks/useReadingPosition';
 import { useRecitation } from '@/hooks/useRecitation';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { noteDraftsRecord } from '@/src/core/application/quran/readerRecords';
-import type { Surah } from '@/src/core/domain/quran/surahs';
+import { surahName, type Surah } from '@/src/core/domain/quran/surahs';
 import type { VerseAddress, VerseText } from '@/src/core/domain/quran/verses';
 
 import { NoteEditor } from './NoteEditor';
@@ -25,6 +25,7 @@ import { VerseScroll } from './VerseScroll';
 
 export function SurahReader({ surah, linkedAyah }: { surah: Surah; linkedAyah: number }) {
   const t = useT();
+  const language = useLanguage();
   const openAt = useOpeningAyah(surah.number, linkedAyah);
   const { quranText } = useServices();
   const translation = useQuranTranslation().id;
@@ -44,7 +45,7 @@ export function SurahReader({ surah, linkedAyah }: { surah: Surah; linkedAyah: n
   );
 
   return (
-    <Screen title={surah.nameTr} scroll={false}>
+    <Screen title={surahName(surah.number, language)} scroll={false}>
       {failed ? (
         <Scroller>
           <EmptyState

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useQuranTranslation } from '@/hooks/useQuranTranslation';
 import { useVerseBookmark } from '@/hooks/useVerseBookmark';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { verseAsMessage } from '@/src/core/application/quran/sharing';
@@ -20,6 +20,7 @@ interface Props {
 
 export function VerseMenu({ verse, onPlay, onNote, onGone }: Props) {
   const t = useT();
+  const language = useLanguage();
   const toast = useToast();
   const { shareText } = useServices();
   const translation = useQuranTranslation();
@@ -48,7 +49,7 @@ export function VerseMenu({ verse, onPlay, onNote, onGone }: Props) {
   return (
     <Sheet
       open={open}
-      title={verseTitle(verse)}
+      title={verseTitle(verse, language)}
       onClose={() => setOpen(false)}
       onClosed={() => {
         onGone();

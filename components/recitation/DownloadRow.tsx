@@ -8,7 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useAlertSpoken } from '@/hooks/useSpoken';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Download, Downloads } from '@/src/core/application/recitation/downloads';
-import { surahOf } from '@/src/core/domain/quran/surahs';
+import { surahName } from '@/src/core/domain/quran/surahs';
 
 import { sizeText } from './sizeText';
 
@@ -23,7 +23,7 @@ export function DownloadRow({ downloads, download, children }: Props) {
   const language = useLanguage();
   const [confirming, setConfirming] = useState(false);
   const { track } = download;
-  const name = surahOf(track.surah)?.nameTr;
+  const name = surahName(track.surah, language);
   const remove = () => downloads.remove(track);
 
   const stateText =

@@ -12,7 +12,7 @@ import { useDownloads } from '@/providers/DownloadsProvider';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import type { Downloads } from '@/src/core/application/recitation/downloads';
-import { surahOf } from '@/src/core/domain/quran/surahs';
+import { surahName } from '@/src/core/domain/quran/surahs';
 import { RECITERS } from '@/src/core/domain/recitation/reciters';
 
 import { DownloadRow } from './DownloadRow';
@@ -51,7 +51,7 @@ function DownloadList({ downloads }: { downloads: Downloads }) {
               <View key={download.track.surah} className="py-2 pl-4 pr-1">
                 <DownloadRow downloads={downloads} download={download}>
                   <Txt className="font-medium">
-                    {download.track.surah}. {surahOf(download.track.surah)?.nameTr}
+                    {download.track.surah}. {surahName(download.track.surah, language)}
                   </Txt>
                 </DownloadRow>
               </View>

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { LANGUAGE_NAMES } from '../../src/core/domain/language';
-import { SURAHS } from '../../src/core/domain/quran/surahs';
+import { surahName, SURAHS } from '../../src/core/domain/quran/surahs';
 import { TRANSLATIONS } from '../../src/core/domain/quran/translations';
 import { RECITERS } from '../../src/core/domain/recitation/reciters';
 import readings from '../../src/data/ayahReadings.json';
@@ -30,11 +30,10 @@ const wordsIn = (value) =>
       .match(/\p{L}{3,}/gu),
   );
 
-/** People, works, surahs, transliterations, places and zones, which keep their spelling. */
+/** People, works, transliterations, places and zones, which keep their spelling. */
 const NAMES = [
   CREDITS.map(({ source, links }) => [source, links]),
   [...TRANSLATIONS, ...RECITERS].map(({ name }) => name),
-  SURAHS.map(({ nameTr }) => nameTr),
   LANGUAGE_NAMES,
   [supplications, readings]
     .flatMap(Object.values)
@@ -48,6 +47,7 @@ function vocabularyOf(language) {
   const months = Array.from({ length: 12 }, (_, month) => Date.UTC(2027, month, 15));
   return (vocabularies[language] ??= wordsIn([
     NAMES,
+    SURAHS.map(({ number }) => surahName(number, language)),
     stringsOf(language),
     filesIn(`src/data/articles/${language}`),
     months.map(new Intl.DateTimeFormat(language, { month: 'short' }).format),

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
 import { findInQuran } from '@/src/core/domain/quran/findInQuran';
-import { SURAHS } from '@/src/core/domain/quran/surahs';
+import { surahName, SURAHS } from '@/src/core/domain/quran/surahs';
 
 const numbersFor = (query) => findInQuran(query).surahs.map((surah) => surah.number);
 
-test('every surah comes first for its number and for both of its names', () => {
+test('every surah comes first for its number and for each of its names', () => {
   for (const { number, nameTr, nameAr } of SURAHS) {
-    for (const query of [String(number), nameTr, nameAr, `Surah ${nameTr.toUpperCase()}`]) {
+    const names = [nameTr, nameAr, surahName(number, 'ru'), `Surah ${nameTr.toUpperCase()}`];
+    for (const query of [String(number), ...names]) {
       expect([query, numbersFor(query)[0]]).toEqual([query, number]);
     }
   }
@@ -40,7 +41,7 @@ test.each([
 
 test('a name is found at every letter while it is typed', () => {
   for (const { number, nameTr, nameAr } of SURAHS) {
-    for (const name of [nameTr, nameAr, nameTr.replace(/^A\w+-/, '')]) {
+    for (const name of [nameTr, nameAr, surahName(number, 'ru'), nameTr.replace(/^A\w+-/, '')]) {
       for (let length = 1; length <= name.length; length++) {
         const typed = name.slice(0, length);
         expect([typed, number, numbersFor(typed).includes(number)]).toEqual([typed, number, true]);

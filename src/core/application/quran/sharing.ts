@@ -5,4 +5,4 @@ import { verseTitle, type VerseText } from '@/src/core/domain/quran/verses';
 export type ShareText = (text: string) => Promise<'offered' | 'copied'>;
 
 export const verseAsMessage = (verse: VerseText, translation: QuranTranslation) =>
-  `${verse.arabic}\n\n${verse.translation}\n\n${verseTitle(verse)} (${translation.name})`;
+  `${verse.arabic}\n\n${verse.translation}\n\n${verseTitle(verse, translation.language)} (${translation.name})`;

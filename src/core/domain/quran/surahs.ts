@@ -1,4 +1,7 @@
 import surahs from '@/generated/quran/surahs.json';
+import cyrillicNames from '@/src/data/cyrillicSurahNames.json';
+
+import type { Language } from '../language';
 
 export interface Surah {
   number: number;
@@ -12,4 +15,10 @@ export const SURAHS: readonly Surah[] = surahs;
 /** The surah with this number, or undefined outside 1 to 114. */
 export function surahOf(number: number): Surah | undefined {
   return SURAHS[number - 1];
+}
+
+/** A surah's Arabic name in the letters of the language. */
+export function surahName(number: number, language: Language): string {
+  const cyrillic: Record<number, string> = cyrillicNames;
+  return (language === 'ru' ? cyrillic[number] : surahOf(number)?.nameTr) ?? '';
 }

@@ -1,6 +1,6 @@
 import { foldText } from '../text';
 import { editDistance, soundsOf } from './spelling';
-import { SURAHS, type Surah } from './surahs';
+import { surahName, SURAHS, type Surah } from './surahs';
 
 /** The titles that other printed copies give to these surahs. */
 const OTHER_NAMES: Record<number, string[]> = {
@@ -15,7 +15,8 @@ const OTHER_NAMES: Record<number, string[]> = {
 };
 
 const NAMES = SURAHS.map((surah) => {
-  const names = [surah.nameTr, surah.nameAr, ...(OTHER_NAMES[surah.number] ?? [])];
+  const { number, nameTr, nameAr } = surah;
+  const names = [nameTr, nameAr, surahName(number, 'ru'), ...(OTHER_NAMES[number] ?? [])];
   return { surah, written: names.map(foldText), sounds: names.flatMap(soundsOf) };
 });
 

@@ -1,4 +1,5 @@
-import { surahOf, type Surah } from './surahs';
+import type { Language } from '../language';
+import { surahName, surahOf, type Surah } from './surahs';
 
 export interface VerseAddress {
   surah: number;
@@ -30,8 +31,8 @@ export const verseExists = ({ surah, ayah }: VerseAddress) =>
 export const verseReference = ({ surah, ayah }: VerseAddress) => `${surah}:${ayah}`;
 
 /** "Al-Baqarah 2:255" */
-export const verseTitle = (verse: VerseAddress) =>
-  `${surahOf(verse.surah)?.nameTr} ${verseReference(verse)}`;
+export const verseTitle = (verse: VerseAddress, language: Language) =>
+  `${surahName(verse.surah, language)} ${verseReference(verse)}`;
 
 /** In Al-Fatihah the basmala is the first verse, and At-Tawbah has none. */
 export const opensWithBasmala = (surah: number) => surah !== 1 && surah !== 9;
