@@ -12,7 +12,7 @@ export function useAlertSpoken(text: string | undefined) {
 export function useChangeSpoken(text: string) {
   const last = useRef(text);
   useEffect(() => {
-    if (Platform.OS === 'ios' && text !== last.current) {
+    if (Platform.OS === 'ios' && text && text !== last.current) {
       AccessibilityInfo.announceForAccessibility(text);
     }
     last.current = text;

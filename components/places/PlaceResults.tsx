@@ -2,6 +2,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import type { Translate } from '@/locales/translator';
 import { useLanguage, useT } from '@/providers/LanguageProvider';
 import type { Spot } from '@/src/core/application/places/naming';
 import type { SearchOutcome } from '@/src/core/application/places/searchPlaces';
@@ -12,6 +13,13 @@ interface Props {
   outcome: SearchOutcome;
   onChoose(spot: Spot): void;
   onRetry(): void;
+}
+
+/** What a search found, for a screen reader. A problem's banner speaks for itself. */
+export function findingText(outcome: SearchOutcome | undefined, t: Translate) {
+  if (outcome?.kind === 'cities') return outcome.spots.map(({ name }) => name).join(', ');
+  if (outcome?.kind === 'point') return pointText(outcome.spot);
+  return outcome?.kind === 'noMatch' ? t('places.noMatch') : '';
 }
 
 export function PlaceResults({ outcome, onChoose, onRetry }: Props) {

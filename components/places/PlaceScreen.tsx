@@ -11,6 +11,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useLocator } from '@/hooks/useLocator';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useRecord } from '@/hooks/useRecord';
+import { useChangeSpoken } from '@/hooks/useSpoken';
 import { goBack } from '@/lib/goBack';
 import { useT } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
@@ -19,7 +20,7 @@ import type { Spot } from '@/src/core/application/places/naming';
 import { placeRecord } from '@/src/core/application/places/placeRecord';
 import { NO_FIX } from '@/src/core/application/places/sources';
 
-import { PlaceResults } from './PlaceResults';
+import { findingText, PlaceResults } from './PlaceResults';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -48,6 +49,7 @@ export function PlaceScreen() {
   const { locate, locating } = useLocator();
   const close = useClose();
   const large = useLargeText();
+  useChangeSpoken(findingText(outcome, t));
 
   function choose(spot: Spot) {
     savePlace({ ...spot, source: 'search', updatedAt: clock.now() });

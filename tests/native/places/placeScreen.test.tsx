@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Button } from 'react-native';
+import { AccessibilityInfo, AppState, Button } from 'react-native';
 
 import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { goBack } from '@/lib/goBack';
@@ -54,6 +54,18 @@ test('searches 400 ms after the last key, from two characters, and saves the cho
   await press(/Casablanca/);
   expect(saved(storage)).toMatchObject({ ...casablanca, source: 'search' });
   expect(goBack).toHaveBeenCalledTimes(1);
+});
+
+test('iOS is told what each search found', async () => {
+  await open({ searchCities: async (query) => (query === 'casa' ? [casablanca] : []) });
+  for (const query of ['casa', 'xyzq', '']) {
+    type(query);
+    await pass(400);
+  }
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Casablanca'],
+    ['No match'],
+  ]);
 });
 
 test('a source that rejects gets the offline message, and can be tried again', async () => {
