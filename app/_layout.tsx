@@ -7,6 +7,8 @@ import { useIconFont } from '@/components/ui/Icon';
 import { AppProviders } from '@/providers/AppProviders';
 import { deviceServices } from '@/src/core/infrastructure/services';
 
+export { StartFailure as ErrorBoundary } from '@/components/navigation/StartFailure';
+
 void preventAutoHideAsync();
 
 export default function Root() {

@@ -69,3 +69,29 @@ test('a damaged value is set aside and told, and the rest opens', async ({ page 
     '{"version":1,"da',
   );
 });
+
+test.describe('on a Russian device', () => {
+  test.use({ locale: 'ru-RU' });
+
+  test('a language file that fails to load gets a message and another try', async ({ page }) => {
+    const languageFiles = '**/js/web/index-*.js';
+    await page.route(languageFiles, (route) => route.abort());
+    await openApp(page, '/qibla', { preferences: { language: 'ru' } });
+    await button(page, 'Повторить').click();
+    await expect(page.getByText('Не удалось открыть приложение')).toBeVisible();
+    await page.unroute(languageFiles);
+    await button(page, 'Повторить').click();
+    await expect(page.getByText('119°')).toBeVisible();
+  });
+});
+
+test('a language that fails to load when it is chosen can be tried again', async ({ page }) => {
+  await openApp(page, '/settings');
+  await button(page, 'Language').click();
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expect(page.getByText('The app could not open')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('tab', { name: 'Coran' })).toBeVisible();
+});

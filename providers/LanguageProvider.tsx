@@ -1,6 +1,7 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
+import { useLoaded } from '@/hooks/useLoaded';
 import { useRecord } from '@/hooks/useRecord';
 import { requiredContext } from '@/lib/requiredContext';
 import { loadTranslator, type Translate } from '@/locales/translator';
@@ -23,19 +24,16 @@ export function LanguageProvider({ children }: PropsWithChildren) {
   const [preferences] = useRecord(preferencesRecord);
   const { languageCodes } = useDeviceRegion();
   const language = preferences.language ?? firstSupportedLanguage(languageCodes);
-  const [wording, setWording] = useState<Wording>();
+  const load = useCallback(
+    async () => ({ language, t: await loadTranslator(language) }),
+    [language],
+  );
+  const { value: wording, failed } = useLoaded(load);
 
   useEffect(() => {
-    let wanted = true;
-    void loadTranslator(language).then((t) => {
-      if (!wanted) return;
-      setWording({ language, t });
-      if (Platform.OS === 'web') document.documentElement.lang = language;
-    });
-    return () => {
-      wanted = false;
-    };
-  }, [language]);
+    if (wording && Platform.OS === 'web') document.documentElement.lang = wording.language;
+  }, [wording]);
 
+  if (failed) throw new Error(`The strings for "${language}" did not load.`);
   return wording && <WordingContext value={wording}>{children}</WordingContext>;
 }

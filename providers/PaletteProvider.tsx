@@ -9,7 +9,9 @@ import { useRecord } from '@/hooks/useRecord';
 import { requiredContext } from '@/lib/requiredContext';
 import { preferencesRecord } from '@/src/core/application/preferences';
 
-const [SchemeContext, useScheme] = requiredContext<keyof typeof PALETTES>('PaletteProvider');
+type Scheme = keyof typeof PALETTES;
+
+const [SchemeContext, useScheme] = requiredContext<Scheme>('PaletteProvider');
 export { useScheme };
 
 export const usePalette = () => PALETTES[useScheme()];
@@ -27,6 +29,10 @@ export function PaletteScope({ children }: PropsWithChildren) {
 
 export function PaletteProvider({ children }: PropsWithChildren) {
   const [{ theme }] = useRecord(preferencesRecord);
+  return <Themed theme={theme}>{children}</Themed>;
+}
+
+export function Themed({ theme, children }: PropsWithChildren<{ theme: Scheme | 'system' }>) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
 
