@@ -1,7 +1,7 @@
 import surahs from '@/generated/quran/surahs.json';
-import cyrillicNames from '@/src/data/cyrillicSurahNames.json';
 
 import type { Language } from '../language';
+import cyrillicNames from './cyrillicNames.json';
 
 export interface Surah {
   number: number;
