@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { expect } from '@playwright/test';
+
+import { PALETTES } from '../../constants/palette';
 import { LANGUAGES } from '../../src/core/domain/language';
 import { openApp } from '../support';
 import { englishLeft, stringsOf, wordsOn } from './english';
@@ -48,6 +51,12 @@ async function axeFaults(page) {
   await page.setViewportSize({ ...size, height: Math.min(size.height + unseen, TALLEST) });
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    // The installed clock's frames can pass before the browser has told the app.
+    const [red, green, blue] = Buffer.from(PALETTES[colorScheme].page.slice(1), 'hex');
+    await expect(page.locator('body')).toHaveCSS(
+      'background-color',
+      `rgb(${red}, ${green}, ${blue})`,
+    );
     await framesPass(page);
     const found = await runAxe(page, { runOnly: ['color-contrast'] });
     faults.push(...found.map((fault) => `${colorScheme} ${fault}`));
