@@ -193,7 +193,7 @@ test('the preparations come first, and the current ayah is marked', async ({ pag
   await button(page, 'Next').click();
   await expect(stepName(page)).toHaveText('Iqama');
 
-  await nextUntil(page, 'Al-Fatiha');
+  await nextUntil(page, 'Al-Fatihah');
   await button(page, 'Next').click();
   await expect(page.getByText('Aloud', { exact: true })).toBeVisible();
   await expect(page.getByText('Lord of the worlds')).toBeVisible();
@@ -238,7 +238,7 @@ test('a small phone shows the drawing, the Arabic and the controls together', as
     }
     await button(page, 'Далее').click();
   }
-  await expect(page.getByText('Молитва завершена')).toBeVisible();
+  await expect(page.getByText('Намаз завершён')).toBeVisible();
 });
 
 test('Guided scrolls through words that do not fit', async ({ page }) => {
@@ -266,7 +266,7 @@ for (const colorScheme of ['light', 'dark']) {
     await check();
     await button(page, /Start$/).click();
     await expect(stepName(page)).toHaveText('Intention');
-    await nextUntil(page, 'Al-Fatiha');
+    await nextUntil(page, 'Al-Fatihah');
     await check();
     await page.goto('/wudu');
     await expect(stepName(page)).toBeVisible();

@@ -173,7 +173,7 @@ export const TOURS = {
       hub: [choose(/Witr.*3/), choose('Practice'), sees('Separated')],
       surahs: [press('Surah after'), sees('Al-Falaq')],
       intention: [closeSheet, press(/Start$/), sees('Intention')],
-      recitation: [nextUntil('Ayah 2')],
+      recitation: [nextUntil('Verse 2')],
       menu: [press('Menu'), sees('Add sujood sahw')],
       tashahhud: [closeSheet, nextUntil('Tashahhud')],
       summary: [nextUntil('Prayer complete')],

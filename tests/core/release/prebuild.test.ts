@@ -76,7 +76,7 @@ test('iOS asks only for the location while in use, in the user’s language', ()
     key.endsWith('UsageDescription'),
   );
   expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription']);
-  expect(read('ios/PrayerGuide/Supporting/ru.lproj/InfoPlist.strings')).toContain('Киблы');
+  expect(read('ios/PrayerGuide/Supporting/ru.lproj/InfoPlist.strings')).toContain('киблы');
 });
 
 test('iOS has time-sensitive reminders and background audio, and no push', () => {
