@@ -115,6 +115,17 @@ describe('a recording', () => {
     expect(await outcomeOf(playback)).toBe('unsettled');
   });
 
+  test('fails, and does not throw, when iOS refuses to resume it during a call', async () => {
+    const { playback, player } = await play();
+    playback.pause();
+    player.play = () => {
+      throw new Error('Session activation failed');
+    };
+    playback.resume();
+    expect(await playback.done).toBe('failed');
+    expect(player.isReleased).toBe(true);
+  });
+
   test('stays silent when paused before it has loaded, until resumed', async () => {
     const playback = audio.sounds.play(7);
     playback.pause();
@@ -147,6 +158,7 @@ describe('the Arabic voice', () => {
     speech.getAvailableVoicesAsync.mockResolvedValue([
       { identifier: 'mapudungun', language: 'arn-CL' },
       { identifier: 'remote', language: 'ar', localService: false },
+      { identifier: 'ar-xa-x-arc-network', language: 'ar' },
       { identifier: 'local', language: 'ar_EG', localService: true },
     ]);
     const { playback, callbacks } = await speak();

@@ -32,7 +32,14 @@ export function createSoundStage(): SoundStage {
     current = {
       done,
       pause: () => controls?.pause(),
-      resume: () => controls?.resume(),
+      resume() {
+        try {
+          controls?.resume();
+        } catch {
+          // iOS throws while a call holds the speaker.
+          finish('failed');
+        }
+      },
       seek: (seconds) => controls?.seek(seconds),
       stop: () => finish('stopped'),
     };

@@ -10,9 +10,11 @@ const VOICE_LIST_MS = 1500;
 /** Some faults bring no callback at all. This is far longer than any voice takes. */
 const longestSpeechMs = (text: string) => 5000 + text.length * 200;
 
-/** A browser's remote voices would send the text to their maker. */
-const isLocalArabic = (voice: Voice | WebVoice) =>
-  /^ar([-_]|$)/i.test(voice.language) && !('localService' in voice && !voice.localService);
+/** Such a voice fails offline and sends the text to its maker. On Android only its id tells. */
+const isRemote = (voice: Voice | WebVoice) =>
+  'localService' in voice ? !voice.localService : voice.identifier.endsWith('-network');
+
+const isLocalArabic = (voice: Voice) => /^ar([-_]|$)/i.test(voice.language) && !isRemote(voice);
 
 /** Looks the voice up once a launch: a stored id may be gone, and then nothing calls back. */
 export function createVoiceFinder() {
