@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createDownloads } from '@/src/core/application/recitation/downloads';
 import { downloadFolder } from '@/src/core/infrastructure/recitation/downloadFolder';
 import { staticHost } from '@/src/core/infrastructure/recitation/staticHost';
@@ -70,6 +72,14 @@ const withAudio = (misbehave) => async () => misbehave(await start());
 const neverAnswer = (_, { signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', reject));
 
+/** iOS downloads to a file of its own, so its error comes with the room given back. */
+function fillUpOnIos({ send, reject }) {
+  disk.capacity = 900;
+  send(800);
+  disk.files.delete([...disk.files.keys()].find((uri) => uri.endsWith('.part')));
+  reject(new Error('Unable to download a file'));
+}
+
 test.each([
   ['a 404 for the timings', 'transfer', withTimings(async () => reply('', 404))],
   ['a login page for the timings', 'transfer', withTimings(async () => reply('<html>'))],
@@ -86,6 +96,17 @@ test.each([
   ['a login page sent as 200', 'transfer', withAudio(({ send, end }) => (send(2048), end()))],
   ['a disk that is full', 'space', () => ((disk.capacity = 900), start())],
   ['a disk that fills up', 'space', withAudio(({ send }) => ((disk.capacity = 500), send(900)))],
+  ['a disk that fills up on iOS', 'space', withAudio(fillUpOnIos)],
+  [
+    "a disk with only Android's reserve left",
+    'space',
+    withAudio(({ send }) => (Object.assign(disk, { capacity: 5500, reserve: 5000 }), send(900))),
+  ],
+  [
+    'a cut connection with just enough room',
+    'transfer',
+    withAudio(({ send, reject }) => ((disk.capacity = 1100), send(800), reject('reset'))),
+  ],
 ])('%s fails, leaves no audio, and can be retried', async (_, fault, provoke) => {
   await provoke();
   await pass();
@@ -96,6 +117,18 @@ test.each([
   disk.capacity = 1e9;
   await downloadWhole();
   expect(entry()).toMatchObject({ state: 'cached', bytes: 1000 });
+});
+
+test("timings stay out of the phone's HTTP cache, which no erase reaches", async () => {
+  await start();
+  expect(fetch.mock.lastCall[1].headers).toEqual({ 'Cache-Control': 'no-store' });
+});
+
+test('a browser sends no header that would need a preflight from the host', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'web');
+  await staticHost('https://audio.example').timingsText(TRACK);
+  platform.restore();
+  expect(fetch.mock.lastCall[1].headers).toBeUndefined();
 });
 
 test('a slow download that keeps moving is not a stall', async () => {

@@ -4,9 +4,17 @@ export const disk = {
   files: new Map(),
   folders: new Set(),
   capacity: Infinity,
+  /** Counted as available, though only the system may write to it. */
+  reserve: 0,
   transfers: [],
   reset() {
-    Object.assign(this, { files: new Map(), folders: new Set(), capacity: 1e9, transfers: [] });
+    Object.assign(this, {
+      files: new Map(),
+      folders: new Set(),
+      capacity: 1e9,
+      reserve: 0,
+      transfers: [],
+    });
   },
   names: () => [...disk.files.keys()].map((uri) => uri.split('/').pop()).sort(),
 };
@@ -54,9 +62,9 @@ export class File {
   }
   write(text) {
     if (!this.folder.exists) throw new Error('No such folder');
-    const room = Paths.availableDiskSpace + this.size;
+    const room = Paths.availableDiskSpace - disk.reserve + this.size;
     disk.files.set(this.uri, text.slice(0, room));
-    if (text.length > room) throw new Error('ENOSPC');
+    if (text.length > room) throw new Error('write failed: ENOSPC (No space left on device)');
   }
   delete() {
     if (!disk.files.delete(this.uri)) throw new Error('No such file');

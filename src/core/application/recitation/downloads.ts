@@ -37,7 +37,6 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     // Its own name, since an aborted transfer may still be writing when the next one begins.
     const part = fileNameOf(track, `${++attempts}.part`);
     let bytes = 0;
-    let written = 0;
     let percent = 0;
     const end = (state: DownloadState) => {
       if (signal.aborted) return;
@@ -49,9 +48,8 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
     );
     signal.addEventListener('abort', watchdog.stop);
 
-    function onProgress(total: number) {
+    function onProgress(written: number) {
       watchdog.feed();
-      written = total;
       const reached = Math.min(100, Math.floor((100 * written) / bytes));
       if (signal.aborted || reached === percent) return;
       percent = reached;
@@ -71,8 +69,11 @@ export function createDownloads(folder: DownloadFolder, host: RecitationHost | u
       if (folder.sizes().get(part) !== bytes) throw new Error('It is not the whole file.');
       folder.rename(part, fileNameOf(track, 'mp3'));
       end({ state: 'cached', bytes });
-    } catch {
-      end({ state: 'failed', fault: folder.freeBytes() < bytes - written ? 'space' : 'transfer' });
+    } catch (error) {
+      const missing = bytes - (folder.sizes().get(part) ?? 0);
+      // Android counts the system's reserve as free, so there only the error may tell.
+      const isFull = folder.freeBytes() < missing || String(error).includes('ENOSPC');
+      end({ state: 'failed', fault: isFull ? 'space' : 'transfer' });
     } finally {
       folder.remove(part);
     }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { RecitationHost } from '@/src/core/application/recitation/sources';
 import { trackPath } from '@/src/core/domain/recitation/reciters';
 
@@ -15,6 +17,9 @@ export function staticHost(address: string): RecitationHost {
         const response = await fetch(`${root}/${trackPath(track)}.json`, {
           signal: controller.signal,
           credentials: 'omit',
+          // A phone's HTTP cache would list the surahs heard even after "Delete my data", and its
+          // fetch ignores `cache`. In a browser this header would need a preflight.
+          headers: Platform.OS === 'web' ? undefined : { 'Cache-Control': 'no-store' },
         });
         if (!response.ok) throw new Error(`HTTP ${response.status}`);
         return await response.text();
