@@ -1,14 +1,14 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const { UNUSED_COMPONENTS } = require('./scripts/bundle/unusedComponents');
+const { UNBUNDLED_PACKAGES } = require('./scripts/unbundledPackages');
 
 const MISSING_ON_HERMES = 'Hermes lacks this, or gets it wrong on iOS.';
 const PURE_IMPORTS = [
   '\\.',
   '@/src/core/(domain|application)/',
   '@/generated/.*\\.json$',
-  'zod/mini$',
+  'valibot$',
   '@tabby_ai/hijri-converter$',
   'unicode-segmenter/',
 ];
@@ -41,11 +41,10 @@ module.exports = defineConfig([
       ].map((rule) => (rule === 'error' ? rule : { ...rule, message: MISSING_ON_HERMES })),
       'no-restricted-imports': [
         'error',
-        {
-          name: 'react-native',
-          importNames: UNUSED_COMPONENTS,
-          message: 'The web build leaves this out. Take it off the list in unusedComponents.js.',
-        },
+        ...UNBUNDLED_PACKAGES.map((name) => ({
+          name,
+          message: 'The bundle leaves this out. Take it off the list in unbundledPackages.js.',
+        })),
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,37 +1,51 @@
-import { en } from 'zod/locales';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { FIRST_DATE, isSupportedDate, LAST_DATE } from '@/src/core/domain/calendar/civilDate';
 import { findZone, wallClock, type Zone } from '@/src/core/domain/calendar/zones';
-import { calculationSchema, DEFAULT_CALCULATION } from '@/src/core/domain/times/calculation';
+import { placeSchema } from '@/src/core/domain/places/place';
+import {
+  calculationSchema,
+  DEFAULT_CALCULATION,
+  hasOneIshaRule,
+} from '@/src/core/domain/times/calculation';
 import { computeDay, type PrayerTime } from '@/src/core/domain/times/computeDay';
 import { suggestFor } from '@/src/core/domain/times/methods';
 import { perTime } from '@/src/core/domain/times/names';
 
-z.config(en());
+const { adjustments, custom } = calculationSchema.entries;
+const place = placeSchema.entries;
 
-const { adjustments, custom } = calculationSchema.shape;
+/** A misspelt field would silently give other times than were asked for. */
+const onlyFields = <Fields extends v.ObjectEntries>(fields: Fields) =>
+  v.strictObject(fields, ({ path, expected }) => {
+    if (!path) return 'expected an object';
+    return expected === 'never' ? 'unknown field' : 'missing';
+  });
 
-// Strict, since a misspelt field would silently give other times than were asked for.
-const requestSchema = z
-  .strictObject({
-    date: z
-      .string()
-      .check(z.refine(isSupportedDate, `expected a day from ${FIRST_DATE} to ${LAST_DATE}`)),
-    lat: z.number().check(z.gte(-90), z.lte(90)),
-    lon: z.number().check(z.gte(-180), z.lte(180)),
-    timezone: z.string().check(z.refine(findZone, 'expected an IANA zone, such as Europe/Paris')),
-    elevation: z.optional(z.number().check(z.gte(-500), z.lte(9000))),
-    country: z.optional(z.string().check(z.regex(/^[a-z]{2}$/i, 'expected a two-letter ISO code'))),
-    ...z.partial(calculationSchema).shape,
-    adjustments: z.optional(z.partial(z.strictObject(adjustments.shape))),
-    custom: z.optional(z.catchall(custom, z.never())),
-  })
-  .check(
-    z.refine((request) => request.method !== 'Custom' || request.custom, {
-      path: ['custom'],
-      error: 'the Custom method needs fajrAngle, and ishaAngle or ishaMinutes',
-    }),
-  );
+const requestSchema = v.pipe(
+  onlyFields({
+    date: v.pipe(
+      v.string(),
+      v.check(isSupportedDate, `expected a day from ${FIRST_DATE} to ${LAST_DATE}`),
+    ),
+    lat: place.lat,
+    lon: place.lon,
+    timezone: place.timezone,
+    elevation: v.optional(place.elevation),
+    country: v.optional(
+      v.pipe(v.string(), v.regex(/^[a-z]{2}$/i, 'expected a two-letter ISO code')),
+    ),
+    ...v.partial(calculationSchema).entries,
+    adjustments: v.optional(v.partial(onlyFields(adjustments.entries))),
+    custom: v.optional(v.pipe(onlyFields(custom.entries), hasOneIshaRule)),
+  }),
+  v.forward(
+    v.check(
+      (request) => request.method !== 'Custom' || request.custom !== undefined,
+      'the Custom method needs fajrAngle, and ishaAngle or ishaMinutes',
+    ),
+    ['custom'],
+  ),
+);
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -53,15 +67,15 @@ export function answerLine(line: string) {
   } catch {
     return { error: 'line: not valid JSON' };
   }
-  const request = requestSchema.safeParse(json);
+  const request = v.safeParse(requestSchema, json);
   if (!request.success) {
-    const faults = request.error.issues.map(
-      ({ path, message }) => `${path.join('.') || 'line'}: ${message}`,
+    const faults = request.issues.map(
+      (issue) => `${v.getDotPath(issue) ?? 'line'}: ${issue.message}`,
     );
     return { error: faults.join('; ') };
   }
 
-  const { date, lat, lon, timezone, elevation = 0, country = '', ...chosen } = request.data;
+  const { date, lat, lon, timezone, elevation = 0, country = '', ...chosen } = request.output;
   const zone = findZone(timezone)!;
   const calculation = {
     ...DEFAULT_CALCULATION,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LANGUAGES } from '../domain/language';
 import { instantSchema } from '../domain/schemas';
@@ -8,11 +8,11 @@ export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 
 export const preferencesRecord = defineRecord({
   key: 'preferences',
-  schema: z.object({
+  schema: v.object({
     /** Null follows the device. */
-    language: z.nullable(z.enum(LANGUAGES)),
-    theme: z.enum(THEME_CHOICES),
-    disclaimerAcceptedAt: z.nullable(instantSchema),
+    language: v.nullable(v.picklist(LANGUAGES)),
+    theme: v.picklist(THEME_CHOICES),
+    disclaimerAcceptedAt: v.nullable(instantSchema),
   }),
   initial: { language: null, theme: 'system', disclaimerAcceptedAt: null },
 });

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { mosqueRecord } from '@/src/core/application/mosque/mosqueRecord';
 import { placeRecord } from '@/src/core/application/places/placeRecord';
@@ -114,6 +114,12 @@ describe.each(RECORDS)('$key', (record) => {
   });
 });
 
+test('a list in the place of an object costs that object alone', async () => {
+  const value = await readDamaged(calculationRecord, textWith('calculation', 'adjustments', []));
+  const { adjustments } = calculationRecord.initial;
+  expect(value).toEqual({ ...dataOf(calculationRecord), adjustments });
+});
+
 test('a field that a newer version added is set aside before it is written over', async () => {
   const text = textWith('calculation', 'adjustments.imsak', 5);
   expect(await readDamaged(calculationRecord, text)).toEqual(dataOf(calculationRecord));
@@ -165,7 +171,7 @@ describe('with a second browser tab', () => {
 test('an older version goes through its migrations', () => {
   const record = defineRecord({
     key: 'k',
-    schema: z.array(z.string()),
+    schema: v.array(v.string()),
     initial: [],
     migrations: [String, (old) => [old]],
   });

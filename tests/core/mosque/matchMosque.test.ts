@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { MINUTE } from '@/src/core/domain/calendar/civilDate';
 import { matchMosque } from '@/src/core/domain/mosque/matchMosque';
 import { parseTypedTime } from '@/src/core/domain/mosque/typedTime';
@@ -38,8 +39,7 @@ function printed(date, site, changes, { only = TIME_NAMES, shift = 0 } = {}) {
 
 function match(days, site, current = {}, suggested = undefined) {
   const result = matchMosque(days, site, settings(current), suggested);
-  if (result.calculation)
-    expect(calculationSchema.safeParse(result.calculation).success).toBe(true);
+  if (result.calculation) expect(v.is(calculationSchema, result.calculation)).toBe(true);
   return result;
 }
 

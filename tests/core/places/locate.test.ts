@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { followUser, locateUser } from '@/src/core/application/places/locate';
 import { namesOf, spotAt } from '@/src/core/application/places/naming';
 import { placeSchema } from '@/src/core/domain/places/place';
@@ -30,7 +32,7 @@ describe('naming a point', () => {
       for (let lon = -180; lon <= 180; lon += 15) {
         const spot = await spotAt({ lat, lon }, naming);
         expect(
-          placeSchema.safeParse({ ...spot, source: 'gps', updatedAt: 0 }).error,
+          v.safeParse(placeSchema, { ...spot, source: 'gps', updatedAt: 0 }).issues,
         ).toBeUndefined();
       }
     }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { listedCities } from '@/src/core/application/places/listedCities';
 import { spotOf } from '@/src/core/application/places/naming';
@@ -83,7 +84,7 @@ test('every listed place can be saved, in a zone that the bundled rules know', (
   expect(list.zones.filter((zone) => !findZone(zone))).toEqual([]);
   const unfit = list.name.filter((_, row) => {
     const place = { ...spotOf(cityAt(list, row), 'ru'), source: 'search', updatedAt: 0 };
-    return !placeSchema.safeParse(place).success;
+    return !v.is(placeSchema, place);
   });
   expect(unfit).toEqual([]);
 });

@@ -1,4 +1,5 @@
 // A spread of the core's answers, which must be the same on every JavaScript engine.
+import * as v from 'valibot';
 import { otherTimes } from '@/src/core/application/times/otherTimes';
 import { addDays, isSupportedDate } from '@/src/core/domain/calendar/civilDate';
 import { hijriOf } from '@/src/core/domain/calendar/hijri';
@@ -62,8 +63,6 @@ export function sample() {
     days,
     match: matchMosque([{ date: '2026-01-01', times }], LONDON, settings()),
     dates: ['2027-02-29', '2028-02-29', '2027-00-10'].map(isSupportedDate),
-    valid: [0, 31].map(
-      (isha) => calculationSchema.safeParse(settings({ adjustments: { isha } })).success,
-    ),
+    valid: [0, 31].map((isha) => v.is(calculationSchema, settings({ adjustments: { isha } }))),
   });
 }

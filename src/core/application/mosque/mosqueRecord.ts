@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { type CivilDate, isSupportedDate } from '../../domain/calendar/civilDate';
 import { MOST_MOSQUE_DAYS, type MosqueDay } from '../../domain/mosque/matchMosque';
 import { LONGEST_TYPED_TIME, parseTypedTime } from '../../domain/mosque/typedTime';
@@ -6,21 +6,23 @@ import { calculationSchema } from '../../domain/times/calculation';
 import { perTime, TIME_NAMES } from '../../domain/times/names';
 import { defineRecord } from '../storage/record';
 
-const draftDaySchema = z.object({
-  date: z.string().check(z.refine(isSupportedDate)),
-  texts: z.object(perTime(() => z.catch(z.string().check(z.maxLength(LONGEST_TYPED_TIME)), ''))),
+const draftDaySchema = v.object({
+  date: v.pipe(v.string(), v.check(isSupportedDate)),
+  texts: v.object(
+    perTime(() => v.fallback(v.pipe(v.string(), v.maxLength(LONGEST_TYPED_TIME)), '')),
+  ),
 });
 
 /** One date of a mosque's timetable, as typed. */
-export type DraftDay = z.infer<typeof draftDaySchema>;
+export type DraftDay = v.InferOutput<typeof draftDaySchema>;
 
 /** Kept, so that leaving the screen loses nothing and a date of another season can be added later. */
 export const mosqueRecord = defineRecord({
   key: 'mosque',
-  schema: z.object({
-    days: z.array(draftDaySchema).check(z.maxLength(MOST_MOSQUE_DAYS)),
+  schema: v.object({
+    days: v.pipe(v.array(draftDaySchema), v.maxLength(MOST_MOSQUE_DAYS)),
     /** The last match that was applied, and the settings that it replaced. */
-    applied: z.nullable(z.object({ before: calculationSchema, after: calculationSchema })),
+    applied: v.nullable(v.object({ before: calculationSchema, after: calculationSchema })),
   }),
   initial: { days: [], applied: null },
 });

@@ -1,10 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { placeSchema } from '../../domain/places/place';
 import { defineRecord } from '../storage/record';
 
 export const placeRecord = defineRecord({
   key: 'place',
-  schema: z.nullable(placeSchema),
+  schema: v.nullable(placeSchema),
   initial: null,
 });

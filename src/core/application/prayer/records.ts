@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { DEFAULT_OPTIONS, prayerOptionsSchema } from '../../domain/prayer/options';
 import { sessionSchema } from '../../domain/prayer/sessions';
@@ -12,6 +12,6 @@ export const prayerOptionsRecord = defineRecord({
 
 export const sessionsRecord = defineRecord({
   key: 'practiceSessions',
-  schema: z.array(sessionSchema),
+  schema: v.array(sessionSchema),
   initial: [],
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { noteProblem } from '@/src/core/domain/quran/note';
 import { SURAHS } from '@/src/core/domain/quran/surahs';
@@ -7,7 +7,7 @@ import { savedAtSchema } from '@/src/core/domain/schemas';
 
 import { defineRecord, type StoredRecord } from '../storage/record';
 import type { RecordStore } from '../storage/recordStore';
-import { verseSchema } from './readerRecords';
+import { verseFields } from './readerRecords';
 
 /**
  * Android cannot read back a value over about 2 MB. A verse has one bookmark at most, so a record
@@ -21,23 +21,29 @@ for (const { ayahCount } of SURAHS) VERSES_BEFORE.push(VERSES_BEFORE.at(-1)! + a
 const shelfNumberOf = ({ surah, ayah }: VerseAddress) =>
   Math.floor((VERSES_BEFORE[surah - 1]! + ayah - 1) / VERSES_PER_SHELF);
 
-const bookmarkSchema = z.extend(verseSchema, {
-  id: z.string(),
-  note: z.catch(z.optional(z.string().check(z.refine((note) => !noteProblem(note)))), undefined),
+const noteSchema = v.pipe(
+  v.string(),
+  v.check((note) => !noteProblem(note)),
+);
+
+const bookmarkSchema = v.object({
+  ...verseFields,
+  id: v.string(),
+  note: v.fallback(v.optional(noteSchema), undefined),
   createdAt: savedAtSchema,
 });
 
-export type VerseBookmark = z.infer<typeof bookmarkSchema>;
+export type VerseBookmark = v.InferOutput<typeof bookmarkSchema>;
 
 const SHELF_COUNT = Math.ceil(VERSES_BEFORE.at(-1)! / VERSES_PER_SHELF);
 const records: StoredRecord<VerseBookmark[]>[] = [];
 
 /** Defined on first use, as the reader needs few of them. */
 function shelfRecord(number: number) {
-  const belongs = (verse: VerseAddress) => verseExists(verse) && shelfNumberOf(verse) === number;
+  const belongs = (verse: VerseBookmark) => verseExists(verse) && shelfNumberOf(verse) === number;
   return (records[number] ??= defineRecord({
     key: `bookmarks/${number}`,
-    schema: z.array(bookmarkSchema.check(z.refine(belongs))),
+    schema: v.array(v.pipe(bookmarkSchema, v.check(belongs))),
     initial: [],
   }));
 }

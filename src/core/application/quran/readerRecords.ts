@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LONGEST_DRAFT } from '@/src/core/domain/quran/note';
 import { TRANSLATIONS } from '@/src/core/domain/quran/translations';
@@ -7,19 +7,22 @@ import { savedAtSchema } from '@/src/core/domain/schemas';
 
 import { defineRecord } from '../storage/record';
 
-export const verseSchema = z.object({ surah: z.number(), ayah: z.number() });
+export const verseFields = { surah: v.number(), ayah: v.number() };
 
 /** The chosen translation's id. Null follows the app's language. */
 export const translationRecord = defineRecord({
   key: 'translation',
-  schema: z.nullable(z.enum(TRANSLATIONS.map(({ id }) => id))),
+  schema: v.nullable(v.picklist(TRANSLATIONS.map(({ id }) => id))),
   initial: null,
 });
 
 export const readingPositionRecord = defineRecord({
   key: 'readingPosition',
-  schema: z.nullable(
-    z.extend(verseSchema, { updatedAt: savedAtSchema }).check(z.refine(verseExists)),
+  schema: v.nullable(
+    v.pipe(
+      v.object({ ...verseFields, updatedAt: savedAtSchema }),
+      v.check((position) => verseExists(position)),
+    ),
   ),
   initial: null,
 });
@@ -27,10 +30,11 @@ export const readingPositionRecord = defineRecord({
 /** Notes still being typed, which outlive a browser's back button, a reload or a kill. */
 export const noteDraftsRecord = defineRecord({
   key: 'noteDrafts',
-  schema: z.array(
-    z
-      .extend(verseSchema, { note: z.string().check(z.maxLength(LONGEST_DRAFT)) })
-      .check(z.refine(verseExists)),
+  schema: v.array(
+    v.pipe(
+      v.object({ ...verseFields, note: v.pipe(v.string(), v.maxLength(LONGEST_DRAFT)) }),
+      v.check((draft) => verseExists(draft)),
+    ),
   ),
   initial: [],
 });

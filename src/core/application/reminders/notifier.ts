@@ -1,20 +1,20 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { REMINDER_SOUNDS, type ReminderSound } from '../../domain/reminders/reminder';
 import { PRAYER_NAMES } from '../../domain/times/names';
 
-export const noticeSchema = z.object({
-  id: z.string(),
-  at: z.number(),
-  title: z.string(),
-  body: z.string(),
-  sound: z.enum(REMINDER_SOUNDS),
+export const noticeSchema = v.object({
+  id: v.string(),
+  at: v.number(),
+  title: v.string(),
+  body: v.string(),
+  sound: v.picklist(REMINDER_SOUNDS),
   /** The prayer that it announces. The test reminder has none. */
-  prayer: z.optional(z.object({ name: z.enum(PRAYER_NAMES), at: z.number() })),
+  prayer: v.optional(v.object({ name: v.picklist(PRAYER_NAMES), at: v.number() })),
 });
 
 /** A reminder in words, as the system holds it. */
-export type Notice = z.infer<typeof noticeSchema>;
+export type Notice = v.InferOutput<typeof noticeSchema>;
 
 export interface NotificationAccess {
   /** `askable`: not granted, but the system will still show its prompt. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { MAX_MINUTES_BEFORE, REMINDER_SOUNDS } from '../../domain/reminders/reminder';
 import { integerIn } from '../../domain/schemas';
@@ -6,21 +6,21 @@ import { PRAYER_NAMES, type PrayerName } from '../../domain/times/names';
 import { defineRecord } from '../storage/record';
 import type { Notice } from './notifier';
 
-const reminderSchema = z.object({
-  enabled: z.boolean(),
-  sound: z.enum(REMINDER_SOUNDS),
+const reminderSchema = v.object({
+  enabled: v.boolean(),
+  sound: v.picklist(REMINDER_SOUNDS),
   offsetMin: integerIn({ min: 0, max: MAX_MINUTES_BEFORE }),
-  scheduledIds: z.array(z.string()),
+  scheduledIds: v.array(v.string()),
 });
 
-type StoredReminders = Record<PrayerName, z.infer<typeof reminderSchema>>;
+type StoredReminders = Record<PrayerName, v.InferOutput<typeof reminderSchema>>;
 
 const forEachPrayer = <T>(make: (prayer: PrayerName) => T) =>
   Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, make(prayer)])) as Record<PrayerName, T>;
 
 export const remindersRecord = defineRecord<StoredReminders>({
   key: 'reminders',
-  schema: z.object(forEachPrayer(() => reminderSchema)),
+  schema: v.object(forEachPrayer(() => reminderSchema)),
   initial: forEachPrayer(() => ({
     enabled: false,
     sound: 'adhan',

@@ -1,9 +1,9 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** One stored JSON value: its key, its shape and what it is before anything is stored. */
 export interface StoredRecord<T> {
   key: string;
-  schema: z.ZodMiniType<T>;
+  schema: v.GenericSchema<unknown, T>;
   initial: T;
   /** Step n turns version n + 1 into version n + 2. */
   migrations?: ((data: unknown) => unknown)[];
@@ -43,10 +43,15 @@ const MOST_REPAIRS = 500;
 function salvage<T>({ schema, initial }: StoredRecord<T>, stored: unknown) {
   let data = stored;
   for (let repairs = 0; repairs <= MOST_REPAIRS; repairs++) {
-    const result = schema.safeParse(data);
+    const result = v.safeParse(schema, data, { abortEarly: true });
     if (result.success)
-      return { value: result.data, whole: !repairs && holdsAll(result.data, stored) };
-    data = withoutFault(data, initial, result.error.issues[0]?.path ?? []);
+      return { value: result.output, whole: !repairs && holdsAll(result.output, stored) };
+    const { path = [] } = result.issues[0];
+    data = withoutFault(
+      data,
+      initial,
+      path.map(({ key }) => key as PropertyKey),
+    );
   }
   return { value: initial, whole: false };
 }
@@ -54,7 +59,7 @@ function salvage<T>({ schema, initial }: StoredRecord<T>, stored: unknown) {
 const isObject = (value: unknown): value is Record<PropertyKey, unknown> =>
   typeof value === 'object' && value !== null;
 
-/** A schema drops the fields that it does not know, and replaces those under `z.catch`, silently. */
+/** A schema drops the fields that it does not know, and replaces those under `v.fallback`, silently. */
 const holdsAll = (read: unknown, stored: unknown): boolean =>
   isObject(read) && isObject(stored)
     ? Object.keys(stored).every((key) => holdsAll(read[key], stored[key]))
@@ -70,7 +75,8 @@ function completed(data: unknown, initial: unknown) {
 function withoutFault(data: unknown, initial: unknown, [step, ...rest]: PropertyKey[]): unknown {
   if (step === undefined) return completed(data, initial);
   if (!isObject(data)) return initial;
-  if (Array.isArray(data)) return data.filter((_, index) => index !== step);
+  if (Array.isArray(data))
+    return typeof step === 'number' ? data.filter((_, index) => index !== step) : initial;
   if (isObject(initial) && step in initial) {
     const repaired = withoutFault(data[step], initial[step], rest);
     return repaired === data[step] ? initial : { ...data, [step]: repaired };

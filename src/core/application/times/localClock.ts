@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Zone } from '../../domain/calendar/zones';
 import { zoneNameSchema } from '../../domain/places/place';
@@ -10,11 +10,11 @@ const MINUTES_A_DAY = 24 * 60;
 /** Which clock is right, for as long as the phone's and the bundled rules differ by `gap` minutes. */
 export const clockAnswerRecord = defineRecord({
   key: 'clock-answer',
-  schema: z.nullable(
-    z.object({
+  schema: v.nullable(
+    v.object({
       zone: zoneNameSchema,
       gap: integerIn({ min: -MINUTES_A_DAY, max: MINUTES_A_DAY }),
-      follow: z.enum(['phone', 'bundled']),
+      follow: v.picklist(['phone', 'bundled']),
     }),
   ),
   initial: null,

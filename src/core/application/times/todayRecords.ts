@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { countrySchema } from '../../domain/places/place';
 import { defineRecord } from '../storage/record';
@@ -7,18 +7,18 @@ import { OTHER_TIME_NAMES } from './otherTimes';
 /** The optional rows that Today shows. */
 export const otherRowsRecord = defineRecord({
   key: 'other-rows',
-  schema: z.array(z.enum(OTHER_TIME_NAMES)),
+  schema: v.array(v.picklist(OTHER_TIME_NAMES)),
   initial: [],
 });
 
 /** The offers that the user has answered. */
 export const offersRecord = defineRecord({
   key: 'offers',
-  schema: z.object({
+  schema: v.object({
     /** The country for which the method was last settled; empty if that was without a place. */
-    methodCountry: z.nullable(countrySchema),
+    methodCountry: v.nullable(countrySchema),
     /** The place at which the short-night switch was turned down. */
-    shortNightsPlace: z.string(),
+    shortNightsPlace: v.string(),
   }),
   initial: { methodCountry: null, shortNightsPlace: '' },
 });

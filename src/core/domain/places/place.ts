@@ -1,19 +1,22 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { findZone } from '../calendar/zones';
 import { numberIn, savedAtSchema } from '../schemas';
 
-export const countrySchema = z.string().check(z.regex(/^([A-Z]{2})?$/));
-export const zoneNameSchema = z.string().check(z.refine((name) => findZone(name) !== undefined));
+export const countrySchema = v.pipe(v.string(), v.regex(/^([A-Z]{2})?$/));
+export const zoneNameSchema = v.pipe(
+  v.string(),
+  v.check((name) => findZone(name) !== undefined, 'expected an IANA zone, such as Europe/Paris'),
+);
 
 /** A fault in what the times depend on costs the place, and one in its description does not. */
-export const placeSchema = z.object({
-  id: z.string(),
-  source: z.enum(['gps', 'search']),
-  name: z.string(),
-  region: z.catch(z.string(), ''),
+export const placeSchema = v.object({
+  id: v.string(),
+  source: v.picklist(['gps', 'search']),
+  name: v.string(),
+  region: v.fallback(v.string(), ''),
   /** ISO 3166 code, or empty far from any listed city. */
-  country: z.catch(countrySchema, ''),
+  country: v.fallback(countrySchema, ''),
   lat: numberIn({ min: -90, max: 90 }),
   lon: numberIn({ min: -180, max: 180 }),
   elevation: numberIn({ min: -500, max: 9000 }),
@@ -21,4 +24,4 @@ export const placeSchema = z.object({
   updatedAt: savedAtSchema,
 });
 
-export type Place = z.infer<typeof placeSchema>;
+export type Place = v.InferOutput<typeof placeSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { SHORT_SURAHS } from './phrases';
 import { TEMPLATE_IDS } from './templates';
@@ -8,17 +8,17 @@ export type Mode = (typeof MODES)[number];
 
 export const WITR_FORMS = ['joined', 'separated'] as const;
 
-export const prayerOptionsSchema = z.object({
-  prayer: z.enum(TEMPLATE_IDS),
-  mode: z.enum(MODES),
-  surah: z.literal(SHORT_SURAHS),
-  witr: z.enum(WITR_FORMS),
-  qunut: z.boolean(),
-  wudu: z.boolean(),
-  qibla: z.boolean(),
-  iqama: z.boolean(),
+export const prayerOptionsSchema = v.object({
+  prayer: v.picklist(TEMPLATE_IDS),
+  mode: v.picklist(MODES),
+  surah: v.picklist(SHORT_SURAHS),
+  witr: v.picklist(WITR_FORMS),
+  qunut: v.boolean(),
+  wudu: v.boolean(),
+  qibla: v.boolean(),
+  iqama: v.boolean(),
 });
-export type PrayerOptions = z.infer<typeof prayerOptionsSchema>;
+export type PrayerOptions = v.InferOutput<typeof prayerOptionsSchema>;
 
 export const DEFAULT_OPTIONS: PrayerOptions = {
   prayer: 'fajr',
@@ -31,13 +31,13 @@ export const DEFAULT_OPTIONS: PrayerOptions = {
   iqama: false,
 };
 
-const flag = z.optional(z.stringbool());
-const { shape } = prayerOptionsSchema;
-const linkSchema = z.object({
-  prayer: shape.prayer,
-  mode: z.optional(shape.mode),
-  surah: z.optional(z.pipe(z.coerce.number(), shape.surah)),
-  witr: z.optional(shape.witr),
+const flag = v.optional(v.pipe(v.string(), v.parseBoolean()));
+const { entries } = prayerOptionsSchema;
+const linkSchema = v.object({
+  prayer: entries.prayer,
+  mode: v.optional(entries.mode),
+  surah: v.optional(v.pipe(v.string(), v.toNumber(), entries.surah)),
+  witr: v.optional(entries.witr),
   qunut: flag,
   wudu: flag,
   qibla: flag,
@@ -46,8 +46,8 @@ const linkSchema = z.object({
 
 /** The options in a link to the player, or undefined for a bad link. Only `prayer` is needed. */
 export function optionsFromLink(params: unknown): PrayerOptions | undefined {
-  const { data } = linkSchema.safeParse(params);
-  return data && { ...DEFAULT_OPTIONS, ...data };
+  const link = v.safeParse(linkSchema, params);
+  return link.success ? { ...DEFAULT_OPTIONS, ...link.output } : undefined;
 }
 
 export const optionsToLink = (options: PrayerOptions): Record<string, string> =>

@@ -1,18 +1,18 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { instantSchema } from '../schemas';
 import { MODES } from './options';
 import { TEMPLATE_IDS, type TemplateId } from './templates';
 
-export const sessionSchema = z.object({
-  id: z.string(),
-  templateId: z.enum(TEMPLATE_IDS),
-  mode: z.enum(MODES),
+export const sessionSchema = v.object({
+  id: v.string(),
+  templateId: v.picklist(TEMPLATE_IDS),
+  mode: v.picklist(MODES),
   startedAt: instantSchema,
-  completedAt: z.catch(z.optional(instantSchema), undefined),
-  stepsDone: z.int().check(z.nonnegative()),
+  completedAt: v.fallback(v.optional(instantSchema), undefined),
+  stepsDone: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
 });
-export type PracticeSession = z.infer<typeof sessionSchema>;
+export type PracticeSession = v.InferOutput<typeof sessionSchema>;
 
 export const RECENT_SESSIONS = 200;
 

@@ -1,19 +1,19 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-const timingsSchema = z.object({
+const timingsSchema = v.object({
   /** The size of the audio file, by which a download is known to be whole. */
-  bytes: z.int().check(z.positive()),
-  seconds: z.number(),
+  bytes: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  seconds: v.pipe(v.number(), v.finite()),
   /** When each ayah begins. The first is 0, so the basmala counts as part of ayah 1. */
-  starts: z.array(z.number().check(z.nonnegative())),
+  starts: v.array(v.pipe(v.number(), v.minValue(0))),
 });
 
 /** The `.json` file beside a surah's `.mp3`. */
-export type VerseTimings = z.infer<typeof timingsSchema>;
+export type VerseTimings = v.InferOutput<typeof timingsSchema>;
 
 /** Throws on anything but the timings of a surah of this length: a login page, another surah. */
 export function parseTimings(text: string, ayahCount: number): VerseTimings {
-  const timings = timingsSchema.parse(JSON.parse(text));
+  const timings = v.parse(timingsSchema, JSON.parse(text));
   const { starts, seconds } = timings;
   const isInOrder = starts.every((start, index) => start < (starts[index + 1] ?? seconds));
   if (starts.length !== ayahCount || !isInOrder) throw new Error('The timings do not fit.');

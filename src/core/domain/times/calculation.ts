@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { integerIn, numberIn } from '../schemas';
 import { ASR_CONVENTIONS, type Method, METHOD_IDS, METHODS } from './methods';
 import { perTime } from './names';
@@ -19,32 +19,33 @@ export const RANGES = {
   maghribAngle: { min: 1, max: 6 },
 };
 
-export const calculationSchema = z.object({
-  method: z.enum(METHOD_IDS),
-  asr: z.enum(ASR_CONVENTIONS),
-  highLatRule: z.enum(HIGH_LAT_RULES),
-  polarRule: z.enum(POLAR_RULES),
+const customSchema = v.object({
+  fajrAngle: numberIn(RANGES.fajrAngle),
+  ishaAngle: v.optional(numberIn(RANGES.ishaAngle)),
+  ishaMinutes: v.optional(integerIn(RANGES.ishaMinutes)),
+  maghribAngle: v.optional(numberIn(RANGES.maghribAngle)),
+});
+
+export const hasOneIshaRule = v.check(
+  ({ ishaAngle, ishaMinutes }: v.InferOutput<typeof customSchema>) =>
+    (ishaAngle === undefined) !== (ishaMinutes === undefined),
+  'give either ishaAngle or ishaMinutes',
+);
+
+export const calculationSchema = v.object({
+  method: v.picklist(METHOD_IDS),
+  asr: v.picklist(ASR_CONVENTIONS),
+  highLatRule: v.picklist(HIGH_LAT_RULES),
+  polarRule: v.picklist(POLAR_RULES),
   /** Makes the high-latitude rule a limit on every short night, even where a true time exists. */
-  limitShortNights: z.boolean(),
-  adjustments: z.object(perTime(() => integerIn(RANGES.adjustment))),
+  limitShortNights: v.boolean(),
+  adjustments: v.object(perTime(() => integerIn(RANGES.adjustment))),
   /** Used when the method is Custom. */
-  custom: z
-    .object({
-      fajrAngle: numberIn(RANGES.fajrAngle),
-      ishaAngle: z.optional(numberIn(RANGES.ishaAngle)),
-      ishaMinutes: z.optional(integerIn(RANGES.ishaMinutes)),
-      maghribAngle: z.optional(numberIn(RANGES.maghribAngle)),
-    })
-    .check(
-      z.refine(
-        (custom) => (custom.ishaAngle === undefined) !== (custom.ishaMinutes === undefined),
-        'give either ishaAngle or ishaMinutes',
-      ),
-    ),
+  custom: v.pipe(customSchema, hasOneIshaRule),
   hijriOffset: integerIn(RANGES.hijriOffset),
 });
 
-export type Calculation = z.infer<typeof calculationSchema>;
+export type Calculation = v.InferOutput<typeof calculationSchema>;
 
 export const DEFAULT_CALCULATION: Calculation = {
   method: 'MWL',

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import * as v from 'valibot';
 
 import {
   noticeSchema,
@@ -19,8 +20,10 @@ const CHANNELS: Record<ReminderSound, { id: string; file: string | null }> = {
 /** Only Android 12 and 12L let the user take exact alarms away. */
 const EXACT_ALARM_SWITCH_LEVELS = [31, 32];
 
-const noticeIn = ({ content }: Notifications.NotificationRequest) =>
-  noticeSchema.safeParse(content.data).data;
+function noticeIn({ content }: Notifications.NotificationRequest) {
+  const notice = v.safeParse(noticeSchema, content.data);
+  return notice.success ? notice.output : undefined;
+}
 
 function systemPages(): SystemPage[] {
   if (Platform.OS !== 'android') return ['notifications'];
