@@ -13,7 +13,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
 import { useRecord } from '@/hooks/useRecord';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { prayerOptionsRecord } from '@/src/core/application/prayer/records';
 import {
   MODES,
@@ -23,11 +23,13 @@ import {
 } from '@/src/core/domain/prayer/options';
 import { SHORT_SURAHS } from '@/src/core/domain/prayer/phrases';
 import { TEMPLATE_IDS, TEMPLATES } from '@/src/core/domain/prayer/templates';
+import { surahName } from '@/src/core/domain/quran/surahs';
 
 import { PrayerGrid } from './PrayerGrid';
 
 export function PrayHub() {
   const t = useT();
+  const language = useLanguage();
   const [options, update] = useRecord(prayerOptionsRecord);
   const linked = useLocalSearchParams().prayer;
   const preset = TEMPLATE_IDS.find((id) => id === linked);
@@ -92,7 +94,7 @@ export function PrayHub() {
           label={t('prayer.hub.surah')}
           options={SHORT_SURAHS.map((value) => ({
             value,
-            label: `${t(`prayer.surahs.${value}`)} (${value})`,
+            label: `${surahName(value, language)} (${value})`,
           }))}
           {...field('surah')}
         />

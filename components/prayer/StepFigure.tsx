@@ -7,9 +7,10 @@ import { Scroller } from '@/components/ui/Scroller';
 import { Txt } from '@/components/ui/Txt';
 import { useChangeSpoken } from '@/hooks/useSpoken';
 import { useTextScale } from '@/hooks/useTextScale';
-import { useT } from '@/providers/LanguageProvider';
+import { useLanguage, useT } from '@/providers/LanguageProvider';
 import { BASMALA } from '@/src/core/domain/prayer/phrases';
 import type { Step } from '@/src/core/domain/prayer/steps';
+import { surahName } from '@/src/core/domain/quran/surahs';
 
 interface Props {
   step: Step;
@@ -36,6 +37,7 @@ const sceneOf = ({ posture, stage }: Step) => `${posture} ${stage}`;
 
 export function StepFigure({ step, next, round, unheard }: Props) {
   const t = useT();
+  const language = useLanguage();
   const { width, height } = useWindowDimensions();
   const scale = useTextScale();
   const { posture, stage, recitation, phrase, repeat } = step;
@@ -44,7 +46,7 @@ export function StepFigure({ step, next, round, unheard }: Props) {
   // The next drawing is made out of sight while this step lasts.
   const drawn = next && sceneOf(next) !== sceneOf(step) ? [step, next] : [step];
   const name = t(`prayer.steps.${step.action}.name`, {
-    surah: recitation && t(`prayer.surahs.${recitation.surah}`),
+    surah: recitation && surahName(recitation.surah, language),
   });
   useChangeSpoken(name);
   const notes = [

@@ -16,7 +16,7 @@ const SAME_ANYWHERE = {
     /^\.(common\.(minutes|hours|seconds)|.*\.(metres|km|megabytes)|qibla\.letters\..*)$/,
   'Arabic terms':
     /\.(fajr|dhuhr|asr|maghrib|isha|imsak|duha|qibla|adhan|witr|shafa|hanafi|basmala|iqama|fatiha|amin|salawat|qunut|tashahhud|bismillah|shahada)(\.(title|name|what))?$/,
-  'names of surahs': /^\.(prayer\.surahs\.\d+|quran\.search\.example)$/,
+  'names of surahs': /^\.quran\.search\.example$/,
   'names of places': /^\.common\.methods\.(?!MWL|ISNA|Moonsighting|Custom)/,
 };
 /** The app's name, the licences' names and the 12-hour clock's marks, which Russian keeps too. */
