@@ -82,7 +82,7 @@ export const OUT_OF_RANGE = {
     ['surah', 2, {}],
     ['prayer', 'sunrise', {}],
     ['mode', 'fast', {}],
-    ['witr', 'five', {}],
+    ['witr', 'five', { witr: 'separated' }],
   ],
   practiceSessions: [
     ['0.startedAt', 1e20, NO_ITEM],

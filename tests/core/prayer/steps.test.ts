@@ -52,6 +52,10 @@ const OUTLINES = {
   separated: `${TWO} O FQRSS T WXX`,
 };
 
+test('three rakʿahs of Witr are 2 + 1 unless the user joins them', () => {
+  expect(outline(build({ prayer: 'witr3' }))).toBe(OUTLINES.separated.replaceAll(' ', ''));
+});
+
 describe.each(TEMPLATE_IDS)('%s, with every option', (prayer) => {
   const cases = EVERY_OPTION.filter((each) => each.prayer === prayer).map((options) => ({
     options,

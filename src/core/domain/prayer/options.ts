@@ -24,7 +24,7 @@ export const DEFAULT_OPTIONS: PrayerOptions = {
   prayer: 'fajr',
   mode: 'guided',
   surah: 112,
-  witr: 'joined',
+  witr: 'separated',
   qunut: false,
   wudu: false,
   qibla: false,
