@@ -1,4 +1,8 @@
+const { UNBUNDLED_PACKAGES } = require('./scripts/unbundledPackages');
+
 const moduleNameMapper = {
+  // As in the bundle, so that a screen which needs one fails here.
+  [`^(${UNBUNDLED_PACKAGES.join('|')})$`]: '<rootDir>/tests/support/empty.js',
   '\\.css$': '<rootDir>/tests/support/empty.js',
   '^@/(.*)$': '<rootDir>/$1',
 };
@@ -17,7 +21,6 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
       moduleNameMapper,
-      resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['<rootDir>/tests/support/nativeSetup.js'],
       transform: { '\\.(txt|mp3|wav)$': 'jest-expo/src/preset/assetFileTransformer.js' },
     },
