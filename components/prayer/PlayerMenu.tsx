@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef, useState, useSyncExternalStore } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Disclaimer } from '@/components/ui/Disclaimer';
@@ -8,19 +8,22 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { useT } from '@/providers/LanguageProvider';
 import { useToast } from '@/providers/ToastProvider';
-import type { PlayerState, StepPlayer } from '@/src/core/application/prayer/stepPlayer';
+import type { StepPlayer } from '@/src/core/application/prayer/stepPlayer';
 import { sahwStatus } from '@/src/core/domain/prayer/sahw';
 
 /** The prayer waits while the menu is open, so that the tasleem can't pass meanwhile. */
-export function PlayerMenu({ player, state }: { player: StepPlayer; state: PlayerState }) {
+export function PlayerMenu({ player }: { player: StepPlayer }) {
   const t = useT();
   const toast = useToast();
   const [open, setOpen] = useState(false);
   const wasPlaying = useRef(false);
-  const sahw = sahwStatus(state.steps, state.index);
+  const sahw = useSyncExternalStore(player.subscribe, () => {
+    const { steps, index } = player.getState();
+    return sahwStatus(steps, index);
+  });
 
   function show() {
-    wasPlaying.current = state.status === 'playing';
+    wasPlaying.current = player.getState().status === 'playing';
     player.pause();
     setOpen(true);
   }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { DeadEnd } from '@/components/navigation/DeadEnd';
 import { Card } from '@/components/ui/Card';
@@ -30,6 +30,8 @@ function PrayerRun({ options }: { options: PrayerOptions }) {
   const { player, state } = useStepPlayer(() => buildSteps(options), options.mode);
   const { startedAt, completedAt = startedAt } = usePracticeSession(player, options);
   useEffect(() => player.play(), [player]);
+  // Kept, so that a step does not redraw the title bar.
+  const menu = useMemo(() => <PlayerMenu player={player} />, [player]);
 
   const title = prayerName(options.prayer, t);
   const { rakahs } = TEMPLATES[options.prayer];
@@ -65,7 +67,7 @@ function PrayerRun({ options }: { options: PrayerOptions }) {
           ? `${t('prayer.player.rakah')} ${step.rakah} / ${rakahs}`
           : t('prayer.hub.before')
       }
-      menu={<PlayerMenu player={player} state={state} />}
+      menu={menu}
     />
   );
 }
