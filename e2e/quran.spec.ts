@@ -110,11 +110,15 @@ test('a link to a surah or verse that does not exist leads back', async ({ page 
   await expect(verse(page, '2:1')).toBeVisible();
 });
 
-test('text that cannot be read can be tried again', async ({ page }) => {
+test('text that cannot be read keeps the position, and can be tried again', async ({ page }) => {
+  const readingPosition = { surah: 2, ayah: 9, updatedAt: 1 };
   await page.route(/arabic_/, (route) => route.abort(), { times: 1 });
-  await openApp(page, '/surah/36');
+  await openApp(page, '/surah/36', { readingPosition });
+  await expect(button(page, 'Try again')).toBeVisible();
+  expect(await stored(page, 'readingPosition')).toEqual(readingPosition);
   await button(page, 'Try again').click();
   await expect(verse(page, '36:1')).toBeVisible();
+  await expect.poll(() => stored(page, 'readingPosition')).toMatchObject({ surah: 36, ayah: 1 });
 });
 
 for (const [language, translation, words] of [

@@ -5,7 +5,8 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useStore } from '@/providers/StoreProvider';
 import { positionKeeper } from '@/src/core/application/quran/positionKeeper';
 
-export function useReadingPosition(surah: number, openAt: number) {
+/** Stores nothing until the verses are shown, so a surah that fails to open costs no position. */
+export function useReadingPosition(surah: number, openAt: number, shown: boolean) {
   const store = useStore();
   const { clock } = useServices();
   const keeper = useMemo(
@@ -14,6 +15,7 @@ export function useReadingPosition(surah: number, openAt: number) {
   );
 
   useEffect(() => {
+    if (!shown) return;
     keeper.flush();
     // An app is killed from the background, with no further warning.
     const subscription = AppState.addEventListener('change', keeper.flush);
@@ -21,7 +23,7 @@ export function useReadingPosition(surah: number, openAt: number) {
       subscription.remove();
       keeper.flush();
     };
-  }, [keeper]);
+  }, [keeper, shown]);
 
   return keeper;
 }

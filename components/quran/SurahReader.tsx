@@ -36,8 +36,9 @@ export function SurahReader({ surah, linkedAyah }: { surah: Surah; linkedAyah: n
   const { value: text, failed, retry } = useLoaded(read);
   // Verses measured in another face would all change height when this one arrives.
   const fontReady = useArabicFont();
+  const shown = text !== undefined && fontReady;
   const recitation = useRecitation(surah.number);
-  const position = useReadingPosition(surah.number, openAt);
+  const position = useReadingPosition(surah.number, openAt, shown);
   const [menuVerse, setMenuVerse] = useState<VerseText>();
   const store = useStore();
   const [noteVerse, setNoteVerse] = useState<VerseAddress | undefined>(() =>
@@ -56,7 +57,7 @@ export function SurahReader({ surah, linkedAyah }: { surah: Surah; linkedAyah: n
             <Button label={t('common.retry')} onPress={retry} />
           </EmptyState>
         </Scroller>
-      ) : text && fontReady ? (
+      ) : shown ? (
         <VerseScroll
           surah={surah}
           text={text}
